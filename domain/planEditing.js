@@ -1,0 +1,93 @@
+import { dequal } from 'dequal';
+import { describeModality } from './modalities.js';
+import { REFERRAL_LINE, suggestPostCare } from './postCare.js';
+import { createProductLine, isSameProduct } from './products.js';
+import { matchRules, needsReferral, removeExcludedItems } from './ruleMatching.js';
+
+const LIST_FIELDS = {
+  modalities: { isSame: Object.is, getLabel: (modality) => describeModality(modality).label },
+  products: { isSame: isSameProduct, getLabel: (product) => product.name },
+  postCare: { isSame: Object.is, getLabel: (line) => `“${line}”` },
+};
+
+const subtractItems = (items, others, isSame = Object.is) =>
+  items.filter((item) => !others.some((other) => isSame(item, other)));
+
+function getPlanContent({ treatment, modalities, products, postCare, postCareNotes }) {
+  return { treatment, modalities, products, postCare, postCareNotes };
+}
+
+/**
+ * Returns the plan to show. `baseline` is the suggestion that the user last saw applied, so a plan
+ * equal to it is untouched and, in a draft, follows the findings.
+ */
+export function resolvePlan({ session, plan }, suggestedPlan) {
+  const isUntouched =
+    !plan || (session.status === 'draft' && dequal(getPlanContent(plan), plan.baseline));
+  if (isUntouched) return { ...suggestedPlan, baseline: suggestedPlan };
+  return { ...getPlanContent(plan), baseline: plan.baseline ?? suggestedPlan };
+}
+
+/**
+ * Applies the difference between `plan.baseline` and `suggestedPlan` to an edited plan.
+ * Returns `{updatedPlan, changes}`, where `changes` describes each difference.
+ */
+export function rebasePlan(plan, suggestedPlan) {
+  const { baseline } = plan;
+  const updatedPlan = { ...plan, baseline: suggestedPlan };
+  const changes = [];
+  if (plan.treatment === baseline.treatment && plan.treatment !== suggestedPlan.treatment) {
+    updatedPlan.treatment = suggestedPlan.treatment;
+    changes.push(`Change the treatment to ${suggestedPlan.treatment}`);
+  }
+  for (const [field, { isSame, getLabel }] of Object.entries(LIST_FIELDS)) {
+    const newItems = subtractItems(suggestedPlan[field], baseline[field], isSame);
+    const obsoleteItems = subtractItems(baseline[field], suggestedPlan[field], isSame);
+    const keptItems = subtractItems(plan[field], obsoleteItems, isSame);
+    const addedItems = subtractItems(newItems, plan[field], isSame);
+    updatedPlan[field] = [...keptItems, ...addedItems];
+    changes.push(
+      ...addedItems.map((item) => `Add ${getLabel(item)}`),
+      ...subtractItems(plan[field], keptItems).map((item) => `Remove ${getLabel(item)}`),
+    );
+  }
+  return { updatedPlan, changes };
+}
+
+/** Sets the modalities, and adds or removes the post-care lines that depend on the change. */
+export function setModalities(plan, modalities) {
+  const previousLines = suggestPostCare(plan.modalities);
+  const currentLines = suggestPostCare(modalities);
+  const addedLines = subtractItems(currentLines, [...previousLines, ...plan.postCare]);
+  const keptLines = subtractItems(plan.postCare, subtractItems(previousLines, currentLines));
+  return { ...plan, modalities, postCare: [...addedLines, ...keptLines] };
+}
+
+/** Adds a library product. It replaces the category's generic line if there is exactly one. */
+export function addLibraryProduct(plan, { category, name, brand }) {
+  const genericLines = plan.products.filter(
+    (line) =>
+      line.category === category &&
+      plan.baseline.products.some((generic) => isSameProduct(generic, line)),
+  );
+  const replacedLines = genericLines.length === 1 ? genericLines : [];
+  const newLine = createProductLine({ category, name, brand });
+  return { ...plan, products: [...subtractItems(plan.products, replacedLines), newLine] };
+}
+
+/**
+ * Copies the previous plan without its notes and without what today's findings exclude. It keeps
+ * the previous baseline, so `rebasePlan` offers whatever today's findings add.
+ */
+export function copyPreviousPlan(previousPlan, findings) {
+  const rules = matchRules(findings);
+  const allowedItems = removeExcludedItems(rules, previousPlan);
+  const { postCare } = setModalities(previousPlan, allowedItems.modalities);
+  const routineLines = subtractItems(postCare, [REFERRAL_LINE]);
+  return {
+    ...allowedItems,
+    postCare: needsReferral(rules) ? [REFERRAL_LINE, ...routineLines] : routineLines,
+    postCareNotes: '',
+    baseline: previousPlan.baseline,
+  };
+}
