@@ -11,6 +11,8 @@ export const ANGLES = {
   right: { label: 'Right', instruction: 'Turned 45°, right cheek toward you' },
 };
 
+export const PHOTO_ASPECT_RATIO = 3 / 4;
+
 export const PHOTO_SIZES = {
   full: { maxEdge: 2000, quality: 0.8 },
   preview: { maxEdge: 800, quality: 0.7 },

@@ -1,4 +1,5 @@
 import { CONDITIONS, SEVERITIES } from './conditions.js';
+import { formatDate } from './dates.js';
 import { ANGLES, findMainPhoto, listExtraPhotos, PHASES } from './photos.js';
 import { compareSessions, isCompleted } from './session.js';
 
@@ -57,6 +58,11 @@ export function buildRatingSeries(history) {
       ratings: sessions.map((session) => SEVERITIES[session.conditions[condition].severity]),
     })),
   };
+}
+
+export function describeRatingScale(dates) {
+  const period = `${formatDate(dates[0])} to ${formatDate(dates.at(-1))}`;
+  return `The practitioner’s ratings at ${dates.length} visits, ${period}. The four lines run from none at the bottom to marked at the top.`;
 }
 
 export function describeRatingTrend(ratings) {

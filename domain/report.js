@@ -59,10 +59,10 @@ function buildFindings(session, previousSession) {
       label: `Type ${session.fitzType}`,
       description: FITZPATRICK_TYPES[session.fitzType].description,
     },
+    poreShapes: session.pores,
     pores: Object.entries(PORE_ZONES).map(([zone, { label }]) => {
-      const shape = session.pores[zone];
-      const { label: shapeLabel, meaning } = PORE_SHAPES[shape];
-      return { zone, label, shape, shapeLabel, meaning };
+      const shape = PORE_SHAPES[session.pores[zone]];
+      return { label, description: `${shape.label} (${shape.meaning.toLowerCase()})` };
     }),
     previousDate: previousSession ? formatDate(previousSession.sessionDate) : null,
     conditions: Object.entries(CONDITIONS).map(([condition, { label, descriptions }]) => {

@@ -46,6 +46,8 @@ export const pickFields = (record, fields) =>
 
 export const isCompleted = (session) => session.status === 'completed';
 
+export const canAddPhotos = (session, phase) => phase === 'after' || !isCompleted(session);
+
 /** Orders sessions, or their summaries, from oldest to newest. */
 export const compareSessions = (left, right) =>
   compareStrings(left.sessionDate, right.sessionDate) ||
