@@ -1,0 +1,12 @@
+import { Camera } from 'expo-camera';
+
+export const camera = {
+  /** Returns 'granted', 'denied', 'undetermined' or, without a camera, 'unavailable'. */
+  getAccess: async () => (await Camera.getCameraPermissionsAsync()).status,
+
+  /** Ignores `canAskAgain`, which Android reports as false for "Ask every time". */
+  requestAccess: async () => (await Camera.requestCameraPermissionsAsync()).status,
+
+  /** Takes a picture with a mounted `CameraView`, and returns its URI. */
+  takePicture: async (cameraView) => (await cameraView.takePictureAsync({ quality: 0.95 })).uri,
+};

@@ -1,0 +1,25 @@
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  getRandomValues,
+} from 'expo-crypto';
+
+export { randomUUID as createId } from 'expo-crypto';
+
+export const getRandomBytes = (length) => getRandomValues(new Uint8Array(length));
+
+/** AES-256-GCM. Every argument must be a Uint8Array: expo-crypto reads a string as base64. */
+export async function createCipher(keyHex) {
+  const key = await AESEncryptionKey.import(keyHex, 'hex');
+  return {
+    async encrypt(bytes, additionalData) {
+      const sealedData = await aesEncryptAsync(bytes, key, { additionalData });
+      return sealedData.combined();
+    },
+    async decrypt(bytes, additionalData) {
+      return aesDecryptAsync(AESSealedData.fromCombined(bytes), key, { additionalData });
+    },
+  };
+}
