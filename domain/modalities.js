@@ -69,3 +69,9 @@ export function parseModality(text) {
   const key = Object.keys(MODALITIES).find((id) => normalizeText(id) === normalizedText);
   return key ?? text.trim();
 }
+
+/** Says what a modality does and when to avoid it. Returns null for the user's own text. */
+export function explainModality(modality) {
+  const { purpose, avoidWith } = describeModality(modality);
+  return purpose ? `${purpose}. Avoid with ${avoidWith}.` : null;
+}

@@ -1,6 +1,6 @@
 import { parseTimestamp } from './dates.js';
 import { MAX_EXTRA_PHOTOS, MAX_SESSION_PHOTOS } from './limits.js';
-import { compareStrings } from './text.js';
+import { compareStrings, sanitizeFileName } from './text.js';
 
 export const PHASES = { before: { label: 'Before' }, after: { label: 'After' } };
 
@@ -24,6 +24,9 @@ export const PHOTO_LIMIT_MESSAGE = `A session holds up to ${MAX_SESSION_PHOTOS} 
 export function describeSlot({ phase, angle, isExtra }) {
   return `${PHASES[phase].label}, ${angle}${isExtra ? ' close-up' : ''}`;
 }
+
+export const getPhotoFileStem = (photo, sessionDate) =>
+  `${sessionDate} ${sanitizeFileName(describeSlot(photo)).toLowerCase()}`;
 
 /** Hides each photo that another replaces, and sorts the rest from oldest to newest. */
 export function listVisiblePhotos(photos) {

@@ -27,3 +27,18 @@ export const PORE_SHAPES = {
     meaning: 'Trapped oil and cells',
   },
 };
+
+/** Returns the first zone without a shape, searching on from `zone`; or else `zone` itself. */
+export function findNextZone(pores, zone) {
+  const zones = Object.keys(PORE_ZONES);
+  const index = zones.indexOf(zone);
+  return [...zones.slice(index), ...zones.slice(0, index)].find((other) => !pores[other]) ?? zone;
+}
+
+/** Returns one line for each assessed zone. */
+export function describePores(pores) {
+  return Object.entries(PORE_ZONES)
+    .filter(([zone]) => pores[zone])
+    .map(([zone, { label }]) => `${label}: ${pores[zone]}`)
+    .join('\n');
+}

@@ -38,6 +38,15 @@ export function createProductLine({ category, name, brand = null, usage }) {
   return { category, name, brand, usage: usage ?? defaultUsage };
 }
 
+/** Returns every category in order, as its definition with `category` and `products`. */
+export function groupByCategory(products) {
+  return Object.entries(PRODUCT_CATEGORIES).map(([category, definition]) => ({
+    ...definition,
+    category,
+    products: products.filter((product) => product.category === category),
+  }));
+}
+
 export const isSameProduct = (left, right) =>
   left.category === right.category && left.name === right.name && left.brand === right.brand;
 

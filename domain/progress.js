@@ -1,6 +1,6 @@
 import { CONDITIONS, SEVERITIES } from './conditions.js';
 import { formatDate } from './dates.js';
-import { ANGLES, findMainPhoto, listExtraPhotos, PHASES } from './photos.js';
+import { describeSlot, findMainPhoto, PHASES } from './photos.js';
 import { compareSessions, isCompleted } from './session.js';
 
 /**
@@ -18,18 +18,11 @@ export function buildHistory(visits) {
     });
 }
 
+/** `photo` comes from a history. */
+export const describePhoto = (photo) => `${describeSlot(photo)}, ${formatDate(photo.sessionDate)}`;
+
 export const listCompletedVisits = (history) =>
   history.filter((visit) => isCompleted(visit.session));
-
-/** Returns every photo in grid order: newest visit first, before, after, then close-ups. */
-export function listPortfolioPhotos(history) {
-  return [...history].reverse().flatMap(({ photos }) => {
-    const mainPhotos = Object.keys(PHASES).flatMap((phase) =>
-      Object.keys(ANGLES).map((angle) => findMainPhoto(photos, phase, angle)),
-    );
-    return [...mainPhotos.filter(Boolean), ...listExtraPhotos(photos)];
-  });
-}
 
 /**
  * Returns the first and the latest before photo of `angle`, or null unless two completed sessions
@@ -43,9 +36,19 @@ export function findProgressPair(history, angle) {
 }
 
 /** Returns one visit's before and after photo of `angle`, or null if either is missing. */
-export function findVisitPair({ photos }, angle) {
+export function findVisitPair(history, sessionId, angle) {
+  const photos = history.find(({ session }) => session.id === sessionId)?.photos ?? [];
   const pair = Object.keys(PHASES).map((phase) => findMainPhoto(photos, phase, angle));
   return pair.every(Boolean) ? pair : null;
+}
+
+/** Returns the photo to frame a new one by: the client's baseline, or this visit's before photo. */
+export function findGhostPhoto(history, sessionId, { phase, angle }) {
+  const isAfter = phase === 'after';
+  return history
+    .filter(({ session }) => (session.id === sessionId) === isAfter)
+    .map((visit) => findMainPhoto(visit.photos, 'before', angle))
+    .find(Boolean);
 }
 
 /** Returns the practitioner's ratings across completed visits: one series for each condition. */

@@ -5,7 +5,7 @@ import { FITZPATRICK_TYPES } from './fitzpatrick.js';
 import { describeModality } from './modalities.js';
 import { ANGLES, describeSlot, findMainPhoto, listExtraPhotos, PHASES } from './photos.js';
 import { PORE_SHAPES, PORE_ZONES } from './pores.js';
-import { formatProductName, PRODUCT_CATEGORIES } from './products.js';
+import { formatProductName, groupByCategory } from './products.js';
 import { buildRatingSeries, findProgressPair, listCompletedVisits } from './progress.js';
 import { SKIN_TYPES } from './skinType.js';
 import { sanitizeFileName } from './text.js';
@@ -80,14 +80,12 @@ function buildFindings(session, previousSession) {
 }
 
 function buildRoutine(products) {
-  return Object.entries(PRODUCT_CATEGORIES)
-    .map(([category, { label }]) => ({
-      label,
-      lines: products
-        .filter((product) => product.category === category)
-        .map((product) => ({ name: formatProductName(product), usage: product.usage })),
-    }))
-    .filter((group) => group.lines.length > 0);
+  return groupByCategory(products)
+    .filter((group) => group.products.length > 0)
+    .map((group) => ({
+      label: group.label,
+      lines: group.products.map((line) => ({ name: formatProductName(line), usage: line.usage })),
+    }));
 }
 
 /** Builds the content of a completed session's report, for the preview and for the PDF. */

@@ -20,12 +20,6 @@ export function normalizeText(text) {
     .trim();
 }
 
-/** Returns a predicate on normalized text: does it contain every word of `query`, in any order? */
-export function createSearchMatcher(query) {
-  const words = normalizeText(query).split(' ');
-  return (normalizedText) => words.every((word) => normalizedText.includes(word));
-}
-
 /** Reduces user text to one path segment that is valid on iOS, Android, Windows and in a ZIP. */
 export function sanitizeFileName(text) {
   const visibleText = text.replace(/[^\p{L}\p{M}\p{N}'’-]+/gu, ' ').trim();

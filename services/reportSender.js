@@ -7,9 +7,12 @@ import { createKey } from './store/entries.js';
 import { adoptServerRecord } from './sync/adoption.js';
 
 /** Identifies the parts of a report that can change after completion: its plan and photos. */
-export function hashReportContent({ letterhead: _letterhead, findings: _findings, ...content }) {
+function hashReportContent({ letterhead: _letterhead, findings: _findings, ...content }) {
   return bytesToHex(sha256(utf8ToBytes(JSON.stringify(content))));
 }
+
+const isOutdated = ({ contentHash }, report) =>
+  contentHash !== null && contentHash !== hashReportContent(report);
 
 const isDefiniteRefusal = (error) =>
   error instanceof ApiError && (!error.isTransient || error.code === 'rate_limited');
@@ -55,5 +58,5 @@ export function createReportSender({ device, store, api, sync, documents }) {
     await store.runWithVisits([sessionId], () => deliverReport({ sessionId, toEmail, sendId }));
   }
 
-  return { sendReport };
+  return { sendReport, isOutdated };
 }

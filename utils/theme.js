@@ -10,6 +10,7 @@ export const palette = {
   textSecondary: '#665E59',
   primary: '#9C686D',
   primaryText: '#8F5A5A',
+  primarySoft: '#C98B8B',
   primaryTint: '#F7ECEC',
   primaryBorder: '#EFD9D9',
   onPrimary: '#FFFFFF',

@@ -1,4 +1,4 @@
-import { describeSlot } from '@skinloupe/domain/photos.js';
+import { getPhotoFileStem } from '@skinloupe/domain/photos.js';
 import { sanitizeFileName } from '@skinloupe/domain/text.js';
 import { makeZip } from 'client-zip';
 
@@ -34,8 +34,7 @@ function getArchivePath(table, photo) {
   const client = table.getRecord('clients', photo.clientId);
   const { sessionDate } = table.getRecord('sessions', photo.sessionId);
   const directoryName = `${sanitizeFileName(client.name)} (${client.id.slice(0, 8)})`;
-  const slotName = sanitizeFileName(describeSlot(photo)).toLowerCase();
-  return `photos/${directoryName}/${sessionDate} ${slotName} (${photo.id.slice(0, 8)}).jpg`;
+  return `photos/${directoryName}/${getPhotoFileStem(photo, sessionDate)} (${photo.id.slice(0, 8)}).jpg`;
 }
 
 async function* generateArchiveEntries(table, photoFiles) {

@@ -24,6 +24,15 @@ async function copyPhotoFiles(snapshot, dataDirectory, backupDirectory) {
   }
 }
 
+/** Removes the credentials that a restore must not revive, and the epoch. */
+export function markAsBackup(snapshot) {
+  snapshot.pragma('secure_delete = ON');
+  snapshot.exec(`
+    DELETE FROM tokens;
+    DELETE FROM reset_codes;
+    DELETE FROM metadata WHERE name = 'epoch';`);
+}
+
 /** Copies a running server's data. The copy stays encrypted, so this needs no key. */
 export async function createBackup(dataDirectory, backupDirectory) {
   await mkdir(backupDirectory, { recursive: true, mode: 0o700 });
@@ -37,11 +46,7 @@ export async function createBackup(dataDirectory, backupDirectory) {
   source.close();
 
   const snapshot = new Database(partialPath);
-  snapshot.pragma('secure_delete = ON');
-  snapshot.exec(`
-    DELETE FROM tokens;
-    DELETE FROM reset_codes;
-    DELETE FROM metadata WHERE name = 'epoch';`);
+  markAsBackup(snapshot);
   await copyPhotoFiles(snapshot, dataDirectory, backupDirectory);
   snapshot.close();
   await rename(partialPath, join(backupDirectory, DATABASE_FILE_NAME));

@@ -77,6 +77,7 @@ export function createCatalog() {
       listUnsentRootEntries: () => [...unsentEntries.values()],
       countWaiting: () => sumUnsent('waitingCount'),
       countFailed: () => sumUnsent('failedCount'),
+      countUnsent: () => sumUnsent('waitingCount') + sumUnsent('failedCount'),
     },
   };
 }

@@ -1,0 +1,92 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { palette, radii, spacing } from '../../utils/theme.js';
+import Drawing from './Drawing.js';
+import Icon from './Icon.js';
+import Text from './Text.js';
+import Touchable from './Touchable.js';
+
+const SINGLE_COLUMN_FONT_SCALE = 1.4;
+
+/** Converts `{key: {label, ...}}` definitions to options. */
+export const listOptions = (definitions) =>
+  Object.entries(definitions).map(([value, definition]) => ({ value, ...definition }));
+
+function ChoiceTile({ option, isSelected, style, ...props }) {
+  const { label, description, drawing, note } = option;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={label}
+      accessibilityHint={[description, note].filter(Boolean).join('. ')}
+      style={[styles.tile, isSelected && styles.selectedTile, style]}
+      {...props}
+    >
+      {drawing && <Drawing drawing={drawing} style={styles.drawing} />}
+      <Text variant="label" color={isSelected ? palette.primaryText : palette.heading}>
+        {label}
+      </Text>
+      {description && <Text variant="caption">{description}</Text>}
+      {note && (
+        <Text variant="badge" color={palette.primaryText}>
+          {note}
+        </Text>
+      )}
+      {isSelected && (
+        <View style={styles.checkmark}>
+          <Icon name="checkmark" size={13} color={palette.onPrimary} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+/** Single choice among tiles. Described options form a grid; bare labels wrap in rows. */
+export default function ChoiceGroup({ label, options, value, onChange, isDisabled = false }) {
+  const { fontScale } = useWindowDimensions();
+  const gridStyle = [styles.gridTile, fontScale >= SINGLE_COLUMN_FONT_SCALE && styles.wideTile];
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <ChoiceTile
+          key={option.value}
+          option={option}
+          isSelected={option.value === value}
+          disabled={isDisabled}
+          style={option.description ? gridStyle : styles.inlineTile}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    gap: spacing.xxs,
+    padding: 10,
+    borderRadius: radii.control,
+    borderWidth: 2,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  selectedTile: { borderColor: palette.primaryText, backgroundColor: palette.primaryTint },
+  inlineTile: { alignItems: 'center' },
+  gridTile: { flexBasis: '45%', justifyContent: 'flex-start' },
+  wideTile: { flexBasis: '100%' },
+  drawing: { width: 36, height: 36 },
+  checkmark: {
+    position: 'absolute',
+    top: -7,
+    right: -7,
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.capsule,
+    backgroundColor: palette.primaryText,
+  },
+});
