@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { addLibraryProduct } from '../../domain/planEditing.js';
+import {
+  createProductLine,
+  formatProductName,
+  groupByCategory,
+  isSameProduct,
+} from '../../domain/products.js';
+import { findProductExclusion } from '../../domain/ruleMatching.js';
+import { useProducts } from '../../hooks/useStoreValue.js';
+import { palette, spacing } from '../../utils/theme.js';
+import Banner from '../ui/Banner.js';
+import Card from '../ui/Card.js';
+import Chip from '../ui/Chip.js';
+import { Row } from '../ui/Layout.js';
+import ListRow from '../ui/ListRow.js';
+import Text from '../ui/Text.js';
+import ProductLineSheet from './ProductLineSheet.js';
+import Reason from './Reason.js';
+
+const MAX_LIBRARY_CHIPS = 4;
+
+export default function ProductsCard({ plan, suggestion, rules, allergies, onChange }) {
+  const library = useProducts();
+  /** `{line, index}`, where a new line has the index -1. */
+  const [editing, setEditing] = useState(null);
+
+  const listUnusedProducts = (category) =>
+    library.filter(
+      (product) =>
+        product.category === category &&
+        !plan.products.some((line) => isSameProduct(line, product)),
+    );
+
+  /** A null `newLine` removes the line being edited. */
+  function finishEditing(newLine) {
+    const products =
+      editing.index === -1
+        ? [...plan.products, newLine]
+        : plan.products.map((line, index) => (index === editing.index ? newLine : line));
+    onChange({ ...plan, products: products.filter(Boolean) });
+    setEditing(null);
+  }
+
+  function renderLine(line) {
+    const index = plan.products.indexOf(line);
+    return (
+      <ListRow
+        key={index}
+        title={formatProductName(line)}
+        subtitle={line.usage}
+        onPress={() => setEditing({ line, index })}
+      >
+        <Reason
+          exclusion={findProductExclusion(rules, line)}
+          reason={suggestion.reasons.get(line.name)}
+        />
+      </ListRow>
+    );
+  }
+
+  function renderCategory({ category, label, pluralLabel, products }) {
+    return (
+      <View key={category} role="group" aria-label={pluralLabel} style={styles.category}>
+        <Text variant="overline">{pluralLabel}</Text>
+        {products.map(renderLine)}
+        <Row wraps gap="sm" style={styles.chips}>
+          {listUnusedProducts(category)
+            .slice(0, MAX_LIBRARY_CHIPS)
+            .map((product) => (
+              <Chip
+                key={product.id}
+                label={product.name}
+                aria-label={`Use ${product.name}`}
+                onPress={() => onChange(addLibraryProduct(plan, product))}
+              />
+            ))}
+          <Chip
+            label="Add"
+            icon="add"
+            aria-label={`Add ${label}`}
+            onPress={() =>
+              setEditing({ line: createProductLine({ category, name: '' }), index: -1 })
+            }
+          />
+        </Row>
+      </View>
+    );
+  }
+
+  return (
+    <Card title="Home products" icon="flask-outline">
+      {allergies !== '' && <Banner tone="warning" title="Allergies" message={allergies} />}
+      {groupByCategory(plan.products).map(renderCategory)}
+      {editing && (
+        <ProductLineSheet
+          line={editing.line}
+          libraryProducts={listUnusedProducts(editing.line.category)}
+          onSave={finishEditing}
+          onRemove={editing.index === -1 ? undefined : () => finishEditing(null)}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  category: {
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.border,
+  },
+  chips: { rowGap: 0 },
+});

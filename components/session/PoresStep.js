@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { describePores, findNextZone, PORE_SHAPES, PORE_ZONES } from '../../domain/pores.js';
+import { isCompleted } from '../../domain/session.js';
+import { drawPoreShape } from '../../utils/drawings.js';
+import Card from '../ui/Card.js';
+import ChoiceGroup, { listOptions } from '../ui/ChoiceGroup.js';
+import SegmentedControl from '../ui/SegmentedControl.js';
+import AssessmentStep from './AssessmentStep.js';
+import FaceMap from './FaceMap.js';
+
+const ZONE_OPTIONS = listOptions(PORE_ZONES);
+const SHAPE_OPTIONS = listOptions(PORE_SHAPES).map((option) => ({
+  ...option,
+  drawing: drawPoreShape(option.value),
+}));
+
+const FINDING = {
+  isStarted: ({ pores }) => Object.values(pores).some(Boolean),
+  getName: () => 'pore shapes',
+  describe: ({ pores }) => describePores(pores),
+};
+
+export default function PoresStep(stepProps) {
+  const { visit, editor } = stepProps;
+  const { session } = visit;
+  const [zone, setZone] = useState(() => findNextZone(session.pores, 'forehead'));
+
+  function pickShape(shape) {
+    const pores = { ...session.pores, [zone]: shape };
+    editor.updateAssessment(() => ({ pores }));
+    setZone(findNextZone(pores, zone));
+  }
+
+  return (
+    <AssessmentStep {...stepProps} finding={FINDING}>
+      <Card>
+        <FaceMap pores={session.pores} activeZone={zone} onSelectZone={setZone} />
+        <SegmentedControl label="Zone" options={ZONE_OPTIONS} value={zone} onChange={setZone} />
+        <ChoiceGroup
+          label={`${PORE_ZONES[zone].label} pore shape`}
+          options={SHAPE_OPTIONS}
+          value={session.pores[zone]}
+          isDisabled={isCompleted(session)}
+          onChange={pickShape}
+        />
+      </Card>
+    </AssessmentStep>
+  );
+}
