@@ -89,5 +89,7 @@ export default defineConfig([
     files: ['{server,dev,test,plugins}/**', '*.config.*'],
     languageOptions: { globals: globals.node },
   },
+  // Fixture functions must destructure their first parameter, even if they use nothing from it.
+  { files: ['test/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
 ]);

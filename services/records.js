@@ -64,7 +64,7 @@ export function createRecordService({ device, store, userId, onEdit }) {
   async function goToStep(sessionId, currentStep) {
     store.updateEntry(createKey('sessions', sessionId), (entry) => {
       if (!entry.record) return entry;
-      const furthestStep = Math.max(entry.record.furthestStep, currentStep);
+      const furthestStep = Math.max(entry.record.furthestStep, entry.record.currentStep);
       return { ...entry, record: { ...entry.record, currentStep, furthestStep } };
     });
     await store.persist();

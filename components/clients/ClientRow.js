@@ -10,11 +10,7 @@ function ClientRow({ client }) {
   const lastDate = useStoreValue((store) => store.listClientSessions(client.id)[0]?.sessionDate);
   const detail = lastDate ? `Last session ${formatDate(lastDate)}` : 'No sessions yet';
   return (
-    <CardButton
-      aria-label={client.name}
-      accessibilityHint={client.isPractice ? `Practice client. ${detail}` : detail}
-      onPress={() => router.navigate(`/clients/${client.id}`)}
-    >
+    <CardButton onPress={() => router.navigate(`/clients/${client.id}`)}>
       <Identity name={client.name} detail={detail}>
         {client.isPractice && <PracticeBadge />}
       </Identity>

@@ -72,6 +72,7 @@ export default function ProductsCard({ plan, suggestion, rules, allergies, onCha
               <Chip
                 key={product.id}
                 label={product.name}
+                icon="bookmark-outline"
                 aria-label={`Use ${product.name}`}
                 onPress={() => onChange(addLibraryProduct(plan, product))}
               />
@@ -92,6 +93,11 @@ export default function ProductsCard({ plan, suggestion, rules, allergies, onCha
   return (
     <Card title="Home products" icon="flask-outline">
       {allergies !== '' && <Banner tone="warning" title="Allergies" message={allergies} />}
+      <Text variant="caption">
+        {library.length > 0
+          ? 'Tap one of your library’s products to use it, or a line to edit it.'
+          : 'Tap a line to edit it. Products saved in your library, under Settings, appear here.'}
+      </Text>
       {groupByCategory(plan.products).map(renderCategory)}
       {editing && (
         <ProductLineSheet

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDate, formatInterval } from '../../domain/dates.js';
 import { ANGLES, PHASES } from '../../domain/photos.js';
-import { describePhoto } from '../../domain/progress.js';
 import { palette } from '../../utils/theme.js';
 import { ChipGroup } from '../ui/Chip.js';
 import { listOptions } from '../ui/ChoiceGroup.js';
@@ -19,15 +18,10 @@ const VIEWS = {
   sideBySide: { label: 'Side by side', PairView: SideBySideView },
   wipe: { label: 'Wipe', PairView: WipeView },
 };
-const SIDE_NAMES = ['first', 'second'];
 
-function SideCaption({ photo, sideName, onPress }) {
+function SideCaption({ photo, onPress }) {
   return (
-    <Touchable
-      aria-label={`Change ${sideName} photo: ${describePhoto(photo)}`}
-      style={styles.caption}
-      onPress={onPress}
-    >
+    <Touchable accessibilityHint="Changes this photo" style={styles.caption} onPress={onPress}>
       <Row gap="xs">
         <Text variant="label" color={palette.primaryText} maxFontSizeMultiplier={1.3}>
           {formatDate(photo.sessionDate)}
@@ -62,7 +56,7 @@ function Comparison({ history, defaultPair, PairView }) {
           <SideCaption
             key={index}
             photo={photo}
-            sideName={SIDE_NAMES[index]}
+
             onPress={() => setPickingIndex(index)}
           />
         ))}

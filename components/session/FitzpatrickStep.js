@@ -14,7 +14,7 @@ import QuestionCard from './QuestionCard.js';
 const QUESTIONS = FITZPATRICK_QUESTIONS.map(({ prompt, options }, index) => ({
   id: index,
   prompt: `${index + 1}. ${prompt}`,
-  options: options.map((label, score) => ({ value: score, label })),
+  options: options.map((label, score) => ({ value: score, label, score })),
 }));
 
 const FINDING = {

@@ -30,7 +30,7 @@ export default function CheckRow({ label, description, isChecked, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
   box: {
     width: 24,
     height: 24,

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette, radii, spacing } from '../../utils/theme.js';
 import Drawing from './Drawing.js';
 import Icon from './Icon.js';
+import { Row } from './Layout.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
 
@@ -12,7 +13,7 @@ export const listOptions = (definitions) =>
   Object.entries(definitions).map(([value, definition]) => ({ value, ...definition }));
 
 function ChoiceTile({ option, isSelected, style, ...props }) {
-  const { label, description, drawing, note } = option;
+  const { label, description, drawing, note, score } = option;
   return (
     <Touchable
       role="radio"
@@ -22,11 +23,22 @@ function ChoiceTile({ option, isSelected, style, ...props }) {
       style={[styles.tile, isSelected && styles.selectedTile, style]}
       {...props}
     >
-      {drawing && <Drawing drawing={drawing} style={styles.drawing} />}
-      <Text variant="label" color={isSelected ? palette.primaryText : palette.heading}>
+      {score !== undefined && <Text variant="badge">{score}</Text>}
+      <Text
+        variant="label"
+        color={isSelected ? palette.primaryText : palette.heading}
+        style={styles.text}
+      >
         {label}
       </Text>
-      {description && <Text variant="caption">{description}</Text>}
+      {description && (
+        <Row gap="xs">
+          {drawing && <Drawing drawing={drawing} style={styles.drawing} />}
+          <Text variant="caption" style={styles.text}>
+            {description}
+          </Text>
+        </Row>
+      )}
       {note && (
         <Text variant="badge" color={palette.primaryText}>
           {note}
@@ -74,7 +86,8 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   selectedTile: { borderColor: palette.primaryText, backgroundColor: palette.primaryTint },
-  inlineTile: { alignItems: 'center' },
+  inlineTile: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
   gridTile: { flexBasis: '45%', justifyContent: 'flex-start' },
   wideTile: { flexBasis: '100%' },
   drawing: { width: 36, height: 36 },

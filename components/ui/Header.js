@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radii, shadows, sizes, spacing } from '../../utils/theme.js';
-import { BrandMark } from './BrandCover.js';
 import { cardSurface } from './Card.js';
 import IconButton from './IconButton.js';
 import Text from './Text.js';
@@ -37,22 +36,20 @@ export function navigateBack() {
 export const useHeaderOffset = () =>
   useSafeAreaInsets().top + spacing.sm + sizes.header + spacing.md;
 
-/** A floating bar that content scrolls beneath. Without `hasBackButton` it shows the mark. */
+/** A floating bar that content scrolls beneath. */
 export default function Header({ title, actions, hasBackButton = true }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[floatingBarStyles.container, { top: insets.top + spacing.sm }]}>
       <View style={floatingBarStyles.bar}>
         <View style={styles.side}>
-          {hasBackButton ? (
+          {hasBackButton && (
             <IconButton
               icon="chevron-back"
               label="Back"
               color={palette.heading}
               onPress={navigateBack}
             />
-          ) : (
-            <BrandMark size={26} />
           )}
         </View>
         <Text

@@ -17,6 +17,8 @@ export default function TextField({
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const { value, maxLength, multiline } = inputProps;
+  // An empty notes field stays low, so that the answers around it fit on the screen.
+  const isExpanded = multiline && (isFocused || value !== '');
   const note = value.length === maxLength ? `This is the limit of ${maxLength} characters.` : hint;
 
   return (
@@ -28,7 +30,7 @@ export default function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={palette.textSecondary}
-          style={[styles.input, multiline && styles.multiline]}
+          style={[styles.input, isExpanded && styles.expanded]}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}
@@ -67,5 +69,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  expanded: { minHeight: 112, textAlignVertical: 'top' },
 });

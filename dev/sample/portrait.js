@@ -102,7 +102,7 @@ function drawPortrait({ skin, shade, lips, hair, iris, backdrop }, angle, levels
   const details = angle === 'front' ? FRONT_DETAILS : OBLIQUE_DETAILS;
   const irises = details.irisXs.map(
     (x) =>
-      `<circle cx="${x}" cy="185.5" r="6.6" fill="${iris}"/><circle cx="${x}" cy="185.5" r="3" fill="#120c0a"/><circle cx="${x + 2}" cy="183.5" r="1.2" fill="#fff"/>`,
+      `<circle cx="${x}" cy="186" r="7.6" fill="${iris}"/><circle cx="${x}" cy="185.5" r="3" fill="#120c0a"/><circle cx="${x + 2}" cy="183.5" r="1.2" fill="#fff"/>`,
   );
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${FACE_VIEW_BOX}" stroke-linecap="round" stroke-linejoin="round">
     <defs>

@@ -75,7 +75,11 @@ export async function seedSamplePractice(apiUrl) {
   for (const product of SAMPLE_PRODUCTS) await api.fetchBody('POST', '/products', product);
   for (const sample of SAMPLE_CLIENTS) {
     const consentAt = subWeeks(new Date(), sample.visits[0].weeksAgo).toISOString();
-    const client = await api.fetchBody('POST', '/clients', { ...sample.fields, consentAt });
+    const client = await api.fetchBody('POST', '/clients', {
+      ...sample.fields,
+      consentAt,
+      healthCheckedAt: consentAt,
+    });
     for (const visit of sample.visits) await seedVisit(api, sample, client, visit);
   }
 }

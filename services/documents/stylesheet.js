@@ -195,6 +195,16 @@ export const STYLESHEET = html`<style>
   li::marker {
     color: ${palette.primary};
   }
+  .line .notes {
+    margin-left: 140pt;
+  }
+  .comparisons > * {
+    flex: 0 1 33.3%;
+  }
+  .pairs {
+    orphans: 1;
+    widows: 1;
+  }
   .pair {
     display: inline-block;
     width: 50%;

@@ -4,7 +4,7 @@ const EDIT_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 30_000;
 
 /** Runs `runPass` at launch, after edits, on resume, on network events, and on a timer. */
-export function createScheduler({ device, store, sync, runPass }) {
+export function createScheduler({ device, sync, runPass }) {
   let timer = null;
   let scheduledAt = Infinity;
   let earliestAt = 0;
@@ -22,7 +22,6 @@ export function createScheduler({ device, store, sync, runPass }) {
   }
 
   function getIdleDelay() {
-    if (store.countWaiting() === 0) return POLL_INTERVAL_MS;
     const delays = Object.values(sync.retries.getState())
       .map(({ retryAt }) => retryAt - Date.now())
       .filter((delayMs) => delayMs > 0);

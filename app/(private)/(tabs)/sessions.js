@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import SessionRow from '../../../components/session/SessionRow.js';
 import SyncStatusLine from '../../../components/sync/SyncStatusLine.js';
-import { ChipGroup, ChipScroller } from '../../../components/ui/Chip.js';
+import { ChipGroup } from '../../../components/ui/Chip.js';
 import { listOptions } from '../../../components/ui/ChoiceGroup.js';
 import EmptyState from '../../../components/ui/EmptyState.js';
 import Screen, { ListBody } from '../../../components/ui/Screen.js';
@@ -37,14 +37,15 @@ export default function SessionsRoute() {
           hasSessions && (
             <>
               <SearchField label="Search by client" value={query} onChangeText={setQuery} />
-              <ChipScroller>
-                <ChipGroup
-                  label="Filter"
-                  options={FILTER_OPTIONS}
-                  value={filter}
-                  onChange={setFilter}
-                />
-              </ChipScroller>
+
+              <ChipGroup
+                wraps
+                label="Filter"
+                options={FILTER_OPTIONS}
+                value={filter}
+                onChange={setFilter}
+              />
+
               <SyncStatusLine caption={formatCount(matches.length, 'session')} />
             </>
           )
