@@ -13,7 +13,7 @@ function rejectFileType(cause) {
 }
 
 /** Decodes the whole image, which also proves that the upload is intact. */
-async function createPreview(jpeg) {
+export async function createPreview(jpeg) {
   // Checked first, so that no other image decoder ever parses an upload.
   if (!JPEG_SIGNATURE.equals(jpeg.subarray(0, JPEG_SIGNATURE.length))) rejectFileType();
   const image = sharp(jpeg, { autoOrient: true, limitInputPixels: false });
