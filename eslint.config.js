@@ -86,7 +86,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['{server,dev,test,plugins}/**', '*.config.*'],
+    files: ['{server,dev,test,plugins}/**', '*.config.js'],
     languageOptions: { globals: globals.node },
   },
   // Fixture functions must destructure their first parameter, even if they use nothing from it.

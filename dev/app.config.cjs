@@ -1,4 +1,5 @@
-const { name, slug, scheme, orientation, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, orientation, userInterfaceStyle, experiments } =
+  require('../app.json').expo;
 
 module.exports = {
   name,
@@ -6,6 +7,7 @@ module.exports = {
   scheme,
   orientation,
   userInterfaceStyle,
+  experiments,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', favicon: '../assets/icon.png' },
 };

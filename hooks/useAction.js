@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useToast } from '../contexts/ToastContext.js';
 import { describeError } from '../services/errors.js';
 
@@ -6,7 +6,7 @@ export { describeError };
 
 export function useErrorToast() {
   const showToast = useToast();
-  return useCallback((error) => showToast(describeError(error)), [showToast]);
+  return (error) => showToast(describeError(error));
 }
 
 /**

@@ -1,8 +1,7 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { searchRecords } from '../domain/search.js';
 
 /** Filters `records` without delaying the keystroke that changed `query`. */
 export function useSearch(records, query) {
-  const deferredQuery = useDeferredValue(query);
-  return useMemo(() => searchRecords(records, deferredQuery), [records, deferredQuery]);
+  return searchRecords(records, useDeferredValue(query));
 }

@@ -41,10 +41,8 @@ export function useHistory(clientId) {
   const client = useClient(clientId);
   const isConsentGiven = client !== null && hasConsent(client);
 
-  return useMemo(() => {
-    if (visits.includes(undefined)) return undefined;
-    return buildHistory(
-      visits.filter(Boolean).map((visit) => (isConsentGiven ? visit : { ...visit, photos: [] })),
-    );
-  }, [visits, isConsentGiven]);
+  if (visits.includes(undefined)) return undefined;
+  return buildHistory(
+    visits.filter(Boolean).map((visit) => (isConsentGiven ? visit : { ...visit, photos: [] })),
+  );
 }

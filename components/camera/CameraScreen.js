@@ -57,11 +57,9 @@ export default function CameraScreen({ client, visit: { session, photos }, initi
   const [takePhoto, isCapturing] = useAction(async () => {
     device.playImpactHaptic();
     const uri = await device.camera.takePicture(cameraRef.current);
-    try {
-      await photoEditor.addPhoto({ sessionId: session.id, slot, uri, isCameraFrame: true });
-    } finally {
-      await device.discardFile(uri);
-    }
+    await photoEditor
+      .addPhoto({ sessionId: session.id, slot, uri, isCameraFrame: true })
+      .finally(() => device.discardFile(uri));
 
     if (!slot.isExtra) advanceAngle();
   });

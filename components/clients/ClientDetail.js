@@ -3,14 +3,16 @@ import { useState } from 'react';
 import { formatDate } from '../../domain/dates.js';
 import { formatCount } from '../../domain/text.js';
 import { useClientDeletion } from '../../hooks/useClientDeletion.js';
+import { useClientSessions } from '../../hooks/useStoreValue.js';
 import PortfolioSection from '../portfolio/PortfolioSection.js';
 import ProgressSection from '../portfolio/ProgressSection.js';
 import { PracticeBadge } from '../ui/Badge.js';
 import { listOptions } from '../ui/ChoiceGroup.js';
+import { LoadingState } from '../ui/EmptyState.js';
 import IconButton from '../ui/IconButton.js';
 import Identity from '../ui/Identity.js';
 import { Column } from '../ui/Layout.js';
-import Screen from '../ui/Screen.js';
+import Screen, { ScrollBody } from '../ui/Screen.js';
 import SegmentedControl from '../ui/SegmentedControl.js';
 import NewSessionButton from './NewSessionButton.js';
 import ProfileSection from './ProfileSection.js';
@@ -24,19 +26,29 @@ const SECTIONS = {
   profile: { label: 'Profile', Section: ProfileSection },
 };
 
-function describeHistory(history) {
-  if (history.length === 0) return 'No sessions yet';
-  return `${formatCount(history.length, 'session')} since ${formatDate(history[0].session.sessionDate)}`;
+function describeSessions(sessions) {
+  if (sessions.length === 0) return 'No sessions yet';
+  return `${formatCount(sessions.length, 'session')} since ${formatDate(sessions.at(-1).sessionDate)}`;
+}
+
+function LoadingSection({ header }) {
+  return (
+    <ScrollBody>
+      {header}
+      <LoadingState />
+    </ScrollBody>
+  );
 }
 
 export default function ClientDetail({ client, history }) {
   const [sectionKey, setSectionKey] = useState('portfolio');
   const { deleteClient } = useClientDeletion(client.id);
-  const { Section } = SECTIONS[sectionKey];
+  const sessions = useClientSessions(client.id);
+  const Section = history ? SECTIONS[sectionKey].Section : LoadingSection;
 
   const header = (
     <Column>
-      <Identity isLarge name={client.name} detail={describeHistory(history)}>
+      <Identity isLarge name={client.name} detail={describeSessions(sessions)}>
         {client.isPractice && <PracticeBadge />}
       </Identity>
       <SegmentedControl

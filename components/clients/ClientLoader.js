@@ -3,12 +3,15 @@ import { useClient } from '../../hooks/useStoreValue.js';
 import { useHistory } from '../../hooks/useVisits.js';
 import PlaceholderScreen from '../ui/PlaceholderScreen.js';
 
-/** Loads the route's client, then renders `children({client, history})`. */
-export default function ClientLoader({ children }) {
+/**
+ * Renders `children({client, history})` for the route's client. Unless `waitsForHistory` is set,
+ * `history` is undefined at first.
+ */
+export default function ClientLoader({ waitsForHistory = false, children }) {
   const { clientId } = useLocalSearchParams();
   const client = useClient(clientId);
   const history = useHistory(clientId);
-  if (!client || !history)
-    return <PlaceholderScreen subject="Client" isLoading={Boolean(client)} />;
+  if (!client) return <PlaceholderScreen subject="Client" />;
+  if (waitsForHistory && !history) return <PlaceholderScreen subject="Client" isLoading />;
   return children({ client, history });
 }

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { formatDate } from '../../domain/dates.js';
 import { useStoreValue } from '../../hooks/useStoreValue.js';
 import { PracticeBadge } from '../ui/Badge.js';
 import CardButton from '../ui/CardButton.js';
 import Identity from '../ui/Identity.js';
 
-function ClientRow({ client }) {
+export default function ClientRow({ client }) {
   const lastDate = useStoreValue((store) => store.listClientSessions(client.id)[0]?.sessionDate);
   const detail = lastDate ? `Last session ${formatDate(lastDate)}` : 'No sessions yet';
   return (
@@ -17,5 +16,3 @@ function ClientRow({ client }) {
     </CardButton>
   );
 }
-
-export default memo(ClientRow);

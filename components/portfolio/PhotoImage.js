@@ -45,7 +45,6 @@ function UnavailableNotice({ photo }) {
 export default function PhotoImage({ photo, label, contentFit = 'cover', isFullSize = false }) {
   const { uri, isUnavailable } = usePhotoUri(photo, 'preview');
   if (isUnavailable) return <UnavailableNotice photo={photo} />;
-  if (!uri) return null;
   return (
     <>
       <ImageLayer uri={uri} label={label} contentFit={contentFit} />

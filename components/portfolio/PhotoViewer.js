@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -20,7 +20,7 @@ import ZoomButton from './ZoomButton.js';
 const MIN_SWIPE_DISTANCE = 50;
 
 export default function PhotoViewer({ history, initialPhotoId }) {
-  const photos = useMemo(() => listPortfolioPhotos(history), [history]);
+  const photos = listPortfolioPhotos(history);
   const [photoId, setPhotoId] = useState(initialPhotoId);
   const [pane, handleLayout] = useLayoutSize();
   const swipeOffset = useSharedValue(0);

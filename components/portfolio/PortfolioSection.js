@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasConsent } from '../../domain/consent.js';
 import { formatLongDate } from '../../domain/dates.js';
@@ -62,10 +62,7 @@ function NoPhotos({ client, isFiltered }) {
 export default function PortfolioSection({ client, history, header }) {
   const [angle, setAngle] = useState(null);
   const [phase, setPhase] = useState(null);
-  const rows = useMemo(
-    () => buildPortfolioRows(history, { angle, phase }),
-    [history, angle, phase],
-  );
+  const rows = buildPortfolioRows(history, { angle, phase });
   const hasPhotos = history.some((visit) => visit.photos.length > 0);
 
   return (

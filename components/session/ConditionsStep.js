@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { CONDITIONS, SEVERITIES } from '../../domain/conditions.js';
 import { MAX_TEXT_LENGTH } from '../../domain/limits.js';
 import { isCompleted } from '../../domain/session.js';
@@ -8,14 +7,7 @@ import ChoiceGroup, { listOptions } from '../ui/ChoiceGroup.js';
 import TextField from '../ui/TextField.js';
 import AssessmentStep from './AssessmentStep.js';
 
-const ConditionCard = memo(function ConditionCard({
-  condition,
-  severity,
-  notes,
-  previousSeverity,
-  isLocked,
-  editor,
-}) {
+function ConditionCard({ condition, severity, notes, previousSeverity, isLocked, editor }) {
   const { label, descriptions } = CONDITIONS[condition];
   const options = listOptions(SEVERITIES).map((option) => ({
     ...option,
@@ -54,7 +46,7 @@ const ConditionCard = memo(function ConditionCard({
       )}
     </Card>
   );
-});
+}
 
 export default function ConditionsStep(stepProps) {
   const { visit, previousVisit, editor } = stepProps;

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import {
   answerFitzpatrickQuestion,
   FITZPATRICK_QUESTIONS,
@@ -39,11 +38,8 @@ export default function FitzpatrickStep(stepProps) {
   const { fitzAnswers, fitzScore, fitzType } = visit.session;
   const isLocked = isCompleted(visit.session);
 
-  const answerQuestion = useCallback(
-    (index, score) =>
-      editor.updateAssessment((session) => answerFitzpatrickQuestion(session, index, score)),
-    [editor],
-  );
+  const answerQuestion = (index, score) =>
+    editor.updateAssessment((session) => answerFitzpatrickQuestion(session, index, score));
 
   return (
     <AssessmentStep {...stepProps} finding={FINDING}>

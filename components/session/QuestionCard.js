@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import Card from '../ui/Card.js';
 import ChoiceGroup from '../ui/ChoiceGroup.js';
 
-/** `question` is `{id, prompt, options}`. Memoized, so that an answer renders one card alone. */
-function QuestionCard({ question, value, isDisabled, onAnswer }) {
+/** `question` is `{id, prompt, options}`. */
+export default function QuestionCard({ question, value, isDisabled, onAnswer }) {
   return (
     <Card title={question.prompt}>
       <ChoiceGroup
@@ -16,5 +15,3 @@ function QuestionCard({ question, value, isDisabled, onAnswer }) {
     </Card>
   );
 }
-
-export default memo(QuestionCard);

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { formatDate } from '../../domain/dates.js';
 import { useClient } from '../../hooks/useStoreValue.js';
 import { PracticeBadge } from '../ui/Badge.js';
@@ -7,7 +6,7 @@ import CardButton from '../ui/CardButton.js';
 import Identity from '../ui/Identity.js';
 import SessionBadge from './SessionBadge.js';
 
-function SessionRow({ summary }) {
+export default function SessionRow({ summary }) {
   const client = useClient(summary.clientId);
   // A covered list keeps its rows until it is shown again.
   if (!client) return null;
@@ -20,5 +19,3 @@ function SessionRow({ summary }) {
     </CardButton>
   );
 }
-
-export default memo(SessionRow);

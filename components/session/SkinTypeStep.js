@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { isCompleted } from '../../domain/session.js';
 import {
   explainSkinTypeSuggestion,
@@ -30,13 +29,10 @@ export default function SkinTypeStep(stepProps) {
   const isLocked = isCompleted(visit.session);
   const suggestedType = suggestSkinType(skinTypeAnswers);
 
-  const answerQuestion = useCallback(
-    (id, answer) =>
-      editor.updateAssessment((session) => ({
-        skinTypeAnswers: { ...session.skinTypeAnswers, [id]: answer },
-      })),
-    [editor],
-  );
+  const answerQuestion = (id, answer) =>
+    editor.updateAssessment((session) => ({
+      skinTypeAnswers: { ...session.skinTypeAnswers, [id]: answer },
+    }));
 
   return (
     <AssessmentStep {...stepProps} finding={FINDING}>

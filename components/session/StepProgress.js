@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { STEP, STEP_TITLES } from '../../domain/session.js';
@@ -13,7 +12,7 @@ function getSegmentColor(step, currentStep, furthestStep) {
   return step <= furthestStep ? palette.primarySoft : palette.border;
 }
 
-function StepProgress({ currentStep, furthestStep, onSelect }) {
+export default function StepProgress({ currentStep, furthestStep, onSelect }) {
   return (
     <View role="tablist" aria-label="Steps" style={styles.bar}>
       {Object.values(STEP).map((step) => (
@@ -47,8 +46,6 @@ function StepProgress({ currentStep, furthestStep, onSelect }) {
     </View>
   );
 }
-
-export default memo(StepProgress);
 
 const styles = StyleSheet.create({
   // Eight full-size targets need the page's gutters too.

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { DialogContext } from '../../contexts/DialogContext.js';
 import Button from './Button.js';
 import Sheet from './Sheet.js';
@@ -32,10 +32,7 @@ function ConfirmDialog({ dialog, onAnswer }) {
 
 export default function DialogProvider({ children }) {
   const [dialog, setDialog] = useState(null);
-  const showDialog = useCallback(
-    (options) => new Promise((resolve) => setDialog({ ...options, resolve })),
-    [],
-  );
+  const showDialog = (options) => new Promise((resolve) => setDialog({ ...options, resolve }));
 
   function handleAnswer(answer) {
     setDialog(null);

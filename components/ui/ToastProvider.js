@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext } from '../../contexts/ToastContext.js';
@@ -12,7 +12,7 @@ const BOTTOM_OFFSET = 100;
 export default function ToastProvider({ children }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
-  const showToast = useCallback((message) => setToast({ message }), []);
+  const showToast = (message) => setToast({ message });
 
   useEffect(() => {
     if (!toast) return undefined;

@@ -24,18 +24,15 @@ export function createPersistentStores() {
       removeSecret: (name) => del(name, secretStore),
     },
     files: {
-      async readFile(path) {
-        const file = await get(path, fileStore);
-        return file ? new Uint8Array(await file.arrayBuffer()) : null;
-      },
-      writeFile: (path, bytes) => set(path, new File([bytes], path), fileStore),
+      readFile: async (path) => (await get(path, fileStore))?.bytes ?? null,
+      writeFile: (path, bytes) => set(path, { path, bytes, modifiedAt: Date.now() }, fileStore),
       removePath: (path) => delMany([path, getDirectoryRange(path)], fileStore),
       async listFiles(directory) {
         const paths = (await keys(fileStore)).filter((path) => isInside(path, directory));
         return (await getMany(paths, fileStore)).filter(Boolean).map((file) => ({
-          path: file.name.slice(directory.length + 1),
-          byteCount: file.size,
-          modifiedAt: file.lastModified,
+          path: file.path.slice(directory.length + 1),
+          byteCount: file.bytes.length,
+          modifiedAt: file.modifiedAt,
         }));
       },
     },

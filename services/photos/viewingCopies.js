@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 const MAX_IDLE_COPIES = 120;
-const MAX_CONCURRENT_LOADS = 4;
+const MAX_CONCURRENT_LOADS = 6;
 
 const getCopyPath = ({ id }, size) => `viewing/${id}.${size}.jpg`;
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import SessionRow from '../../../components/session/SessionRow.js';
 import SyncStatusLine from '../../../components/sync/SyncStatusLine.js';
 import { ChipGroup } from '../../../components/ui/Chip.js';
@@ -21,10 +21,7 @@ export default function SessionsRoute() {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
   const matchingClients = useSearch(clients, query);
-  const matches = useMemo(
-    () => filterSessions(sessions, matchingClients, filter),
-    [sessions, matchingClients, filter],
-  );
+  const matches = filterSessions(sessions, matchingClients, filter);
   const hasSessions = sessions.length > 0;
 
   return (

@@ -8,7 +8,7 @@ import { findVisitPair } from '../../../../domain/progress.js';
 export default function CompareRoute() {
   const { sessionId } = useLocalSearchParams();
   return (
-    <ClientLoader>
+    <ClientLoader waitsForHistory>
       {({ history }) => (
         <Screen title="Before and after">
           <ScrollBody>

@@ -5,7 +5,7 @@ import PhotoViewer from '../../../../components/portfolio/PhotoViewer.js';
 export default function PhotoRoute() {
   const { photoId } = useLocalSearchParams();
   return (
-    <ClientLoader>
+    <ClientLoader waitsForHistory>
       {({ history }) => <PhotoViewer history={history} initialPhotoId={photoId} />}
     </ClientLoader>
   );
