@@ -5,16 +5,22 @@ import { useDevice } from './DeviceContext.js';
 
 const AccountContext = createContext(null);
 
+// Android remounts the root when its activity is recreated. A second account on the same storage
+// would overwrite the first one's writes.
+const accountsByDevice = new WeakMap();
+
+function getAccount(device) {
+  if (!accountsByDevice.has(device)) accountsByDevice.set(device, createAccount(device));
+  return accountsByDevice.get(device);
+}
+
 export function AccountProvider({ children }) {
-  const device = useDevice();
-  const [account] = useState(() => createAccount(device));
+  const account = getAccount(useDevice());
   const [restoreError, setRestoreError] = useState(null);
 
   useEffect(() => {
     account.restoreAccount().catch(setRestoreError);
-    const subscription = device.subscribeToAppState(account.lock.handleAppState);
-    return () => subscription.remove();
-  }, [account, device]);
+  }, [account]);
 
   if (restoreError) throw restoreError;
   return <AccountContext value={account}>{children}</AccountContext>;

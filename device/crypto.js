@@ -8,6 +8,8 @@ import {
 
 export { randomUUID as createId } from 'expo-crypto';
 
+const NONCE_AND_TAG_LENGTH = 28;
+
 export const getRandomBytes = (length) => getRandomValues(new Uint8Array(length));
 
 /** AES-256-GCM. Every argument must be a Uint8Array: expo-crypto reads a string as base64. */
@@ -19,7 +21,10 @@ export async function createCipher(keyHex) {
       return sealedData.combined();
     },
     async decrypt(bytes, additionalData) {
-      return aesDecryptAsync(AESSealedData.fromCombined(bytes), key, { additionalData });
+      const sealedData = AESSealedData.fromCombined(bytes);
+      const plaintext = await aesDecryptAsync(sealedData, key, { additionalData });
+      // Android 9 and older return the plaintext with trailing zero bytes.
+      return plaintext.slice(0, bytes.length - NONCE_AND_TAG_LENGTH);
     },
   };
 }

@@ -34,7 +34,6 @@ async function renderJpegs(uri, planRenditions) {
     const { width, height } = await renderImage();
     const jpegs = [];
     for (const rendition of planRenditions({ width, height })) {
-      if (rendition.crop) context.crop(rendition.crop);
       if (rendition.isRotated) context.rotate(90);
       if (rendition.isFlipped) context.flip('horizontal');
       if (rendition.resize) context.resize(rendition.resize);

@@ -20,5 +20,3 @@ export const useProducts = () => useStoreValue((store) => store.listProducts());
 
 export const useClientSessions = (clientId) =>
   useStoreValue((store) => store.listClientSessions(clientId));
-
-export const useUnsentCount = () => useStoreValue((store) => store.countUnsent());

@@ -11,11 +11,19 @@ const hasToken = (body) => typeof body?.token === 'string';
 const createIdCheck = (id) => (body) => body?.id === id;
 const getRecordPath = ({ kind, id }) => (kind === 'profile' ? '/account' : `/${kind}/${id}`);
 
+/** On Android, expo/fetch resolves a broken-off body as if it were complete. */
+async function readBytes(response) {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const expectedLength = Number(response.headers.get('Content-Length'));
+  if (bytes.length < expectedLength)
+    throw new Error(`Received ${bytes.length} of ${expectedLength} bytes`);
+  return bytes;
+}
+
 async function readBody(response) {
   const contentType = response.headers.get('Content-Type') ?? '';
   if (contentType.startsWith('application/json')) return response.json();
-  if (contentType === 'image/jpeg') return new Uint8Array(await response.arrayBuffer());
-  return null;
+  return contentType === 'image/jpeg' ? readBytes(response) : null;
 }
 
 function createRefusal({ status, headers }, body) {
@@ -30,18 +38,17 @@ export function createApi({ device, getToken }) {
   const activeControllers = new Set();
   const getAuthHeaders = () => (getToken ? { Authorization: `Bearer ${getToken()}` } : {});
 
-  /** Runs `transfer(signal, resetTimeout)`. Every rejection counts as no response. */
+  /** Runs `transfer(signal, extendTimeout)`. Every rejection counts as no response. */
   async function runTransfer(timeoutMs, transfer) {
     const controller = new AbortController();
-    let timer;
-    function resetTimeout() {
+    let timer = setTimeout(() => controller.abort(), timeoutMs);
+    function extendTimeout() {
       clearTimeout(timer);
-      timer = setTimeout(() => controller.abort(), timeoutMs);
+      timer = setTimeout(() => controller.abort(), TRANSFER_TIMEOUT_MS);
     }
     activeControllers.add(controller);
-    resetTimeout();
     try {
-      return await transfer(controller.signal, resetTimeout);
+      return await transfer(controller.signal, extendTimeout);
     } catch (cause) {
       throw new ConnectionError(cause);
     } finally {
@@ -56,9 +63,9 @@ export function createApi({ device, getToken }) {
     const options = { method, headers, body: json ? JSON.stringify(json) : form };
     const { response, body } = await runTransfer(
       timeoutMs ?? REQUEST_TIMEOUT_MS,
-      async (signal, resetTimeout) => {
+      async (signal, extendTimeout) => {
         const response = await device.fetch(device.apiUrl + path, { ...options, signal });
-        resetTimeout();
+        extendTimeout();
         return { response, body: await readBody(response) };
       },
     );
@@ -105,7 +112,6 @@ export function createApi({ device, getToken }) {
     downloadPhoto: (id, size) =>
       sendRequest('GET', `/photos/${id}/file?size=${size}`, {
         isExpected: (body) => body instanceof Uint8Array,
-        timeoutMs: size === 'full' ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       }),
     sendReport: ({ id, sessionId, toEmail, contentHash }, bytes) =>
       uploadFile(`/sessions/${sessionId}/send-report`, {
@@ -116,12 +122,12 @@ export function createApi({ device, getToken }) {
 
     /** Streams `path` to a temporary file and returns its URI. Only a stall times out. */
     downloadToFile: (path, filePath, onProgress) =>
-      runTransfer(TRANSFER_TIMEOUT_MS, (signal, resetTimeout) =>
+      runTransfer(TRANSFER_TIMEOUT_MS, (signal, extendTimeout) =>
         device.temporaryFiles.downloadFile(device.apiUrl + path, filePath, {
           headers: getAuthHeaders(),
           signal,
           onProgress: (byteCount) => {
-            resetTimeout();
+            extendTimeout();
             onProgress(byteCount);
           },
         }),

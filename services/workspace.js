@@ -23,7 +23,6 @@ export async function openWorkspace({ device, user, cipher, getToken }) {
   const photoFiles = createPhotoFiles(storage);
   const store = await openStore({ storage, removeFiles });
   if (!store.getProfile()) adoptServerRecord(store, createKey('profile', user.id), user);
-  const recentVisitIds = store.listRecentVisitIds();
 
   const core = { device, api, store, photoFiles, runExclusive: pLimit(1) };
   const sync = createSync(core);
@@ -55,7 +54,6 @@ export async function openWorkspace({ device, user, cipher, getToken }) {
       isRecovered = true;
       await photoImport.resumePendingImport();
       await device.clearLibraryCaches();
-      await photoCache.removeOrphanFiles(recentVisitIds);
     }
     await sync.syncAll();
     await photoCache.evictFiles();
@@ -68,6 +66,8 @@ export async function openWorkspace({ device, user, cipher, getToken }) {
     storage.close();
     await viewingCopies.removeMatching(() => true);
   }
+
+  await photoCache.removeOrphanFiles();
 
   return {
     userId: user.id,

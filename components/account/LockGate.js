@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useLockState } from '../../contexts/AccountContext.js';
 import { useDevice } from '../../contexts/DeviceContext.js';
 import BrandCover from '../ui/BrandCover.js';
@@ -25,7 +25,11 @@ export default function LockGate({ children }) {
 
   return (
     <>
-      <View collapsable={false} style={[styles.content, isLocked && styles.hidden]}>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        style={[styles.content, isLocked && styles.hidden]}
+      >
         {hasUnlocked && children}
       </View>
       {isLocked && <LockScreen />}
@@ -36,5 +40,9 @@ export default function LockGate({ children }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  hidden: { display: 'none' },
+  // On iOS, `display: 'none'` unmounts the native screens, which can pop the open route.
+  hidden: Platform.select({
+    ios: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 });

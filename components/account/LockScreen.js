@@ -4,7 +4,7 @@ import { useAccount } from '../../contexts/AccountContext.js';
 import { passwordCheckSchema } from '../../domain/accountSchemas.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { useProfile, useUnsentCount } from '../../hooks/useStoreValue.js';
+import { useProfile } from '../../hooks/useStoreValue.js';
 import Button from '../ui/Button.js';
 import { PasswordField } from '../ui/FormField.js';
 import AuthScreen from './AuthScreen.js';
@@ -12,14 +12,14 @@ import AuthScreen from './AuthScreen.js';
 export default function LockScreen() {
   const { lock, signOut } = useAccount();
   const profile = useProfile();
-  const shouldKeepData = useUnsentCount() > 0;
   const [notice, setNotice] = useState(null);
   const form = useSchemaForm({
     schema: passwordCheckSchema,
     defaultValues: { password: '' },
     onSubmit: ({ password }) => lock.unlockWithPassword(password),
   });
-  const [switchAccount] = useAction(() => signOut({ shouldKeepData }), setNotice);
+  // Whoever presses this has not proved to be the owner, so it erases nothing.
+  const [switchAccount] = useAction(() => signOut({ shouldKeepData: true }), setNotice);
   const [promptBiometrics] = useAction(async () => {
     if (!(await lock.unlockWithBiometrics()))
       setNotice('Not recognized. Enter your password instead.');
@@ -53,7 +53,7 @@ export default function LockScreen() {
             variant="secondary"
             onPress={promptBiometrics}
           />
-          <Button label="Sign out" variant="plain" onPress={switchAccount} />
+          <Button label="Use another account" variant="plain" onPress={switchAccount} />
         </>
       }
     >

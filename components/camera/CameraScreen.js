@@ -58,7 +58,7 @@ export default function CameraScreen({ client, visit: { session, photos }, initi
     device.playImpactHaptic();
     const uri = await device.camera.takePicture(cameraRef.current);
     await photoEditor
-      .addPhoto({ sessionId: session.id, slot, uri, isCameraFrame: true })
+      .addPhoto({ sessionId: session.id, slot, uri })
       .finally(() => device.discardFile(uri));
 
     if (!slot.isExtra) advanceAngle();

@@ -8,7 +8,7 @@ import { isCompleted } from '../../domain/session.js';
 import Card from '../ui/Card.js';
 import ChoiceGroup from '../ui/ChoiceGroup.js';
 import AssessmentStep from './AssessmentStep.js';
-import QuestionCard from './QuestionCard.js';
+import QuestionList from './QuestionList.js';
 
 const QUESTIONS = FITZPATRICK_QUESTIONS.map(({ prompt, options }, index) => ({
   id: index,
@@ -43,15 +43,12 @@ export default function FitzpatrickStep(stepProps) {
 
   return (
     <AssessmentStep {...stepProps} finding={FINDING}>
-      {QUESTIONS.map((question) => (
-        <QuestionCard
-          key={question.id}
-          question={question}
-          value={fitzAnswers[question.id]}
-          isDisabled={isLocked}
-          onAnswer={answerQuestion}
-        />
-      ))}
+      <QuestionList
+        questions={QUESTIONS}
+        answers={fitzAnswers}
+        isDisabled={isLocked}
+        onAnswer={answerQuestion}
+      />
       <Card title="Confirm or override" icon="sunny-outline">
         <ChoiceGroup
           label="Fitzpatrick type"

@@ -9,7 +9,7 @@ import Banner from '../ui/Banner.js';
 import Card from '../ui/Card.js';
 import ChoiceGroup, { listOptions } from '../ui/ChoiceGroup.js';
 import AssessmentStep from './AssessmentStep.js';
-import QuestionCard from './QuestionCard.js';
+import QuestionList from './QuestionList.js';
 
 const QUESTIONS = Object.entries(SKIN_TYPE_QUESTIONS).map(([id, { prompt, options }]) => ({
   id,
@@ -36,15 +36,12 @@ export default function SkinTypeStep(stepProps) {
 
   return (
     <AssessmentStep {...stepProps} finding={FINDING}>
-      {QUESTIONS.map((question) => (
-        <QuestionCard
-          key={question.id}
-          question={question}
-          value={skinTypeAnswers[question.id]}
-          isDisabled={isLocked}
-          onAnswer={answerQuestion}
-        />
-      ))}
+      <QuestionList
+        questions={QUESTIONS}
+        answers={skinTypeAnswers}
+        isDisabled={isLocked}
+        onAnswer={answerQuestion}
+      />
       <Card title="Your assessment" icon="water-outline">
         {suggestedType && (
           <Banner

@@ -5,8 +5,8 @@ import { formatCount } from '../../domain/text.js';
 import { useAction } from '../../hooks/useAction.js';
 import Button from '../ui/Button.js';
 
-function buildDialog(unsentCount) {
-  if (unsentCount === 0) {
+function buildDialog(unsentCount, needsSignIn) {
+  if (unsentCount === 0 && !needsSignIn) {
     return {
       title: 'Sign out?',
       message:
@@ -14,9 +14,14 @@ function buildDialog(unsentCount) {
       confirmLabel: 'Sign out',
     };
   }
+  // A restored server refuses old tokens, and may lack work that this phone counts as sent.
+  const risk =
+    unsentCount > 0
+      ? `This phone holds ${formatCount(unsentCount, 'change')} that the server does not.`
+      : 'Your sign-in has expired, so this phone can’t check that the server has everything.';
   return {
-    title: 'Some work has not been sent',
-    message: `This phone holds ${formatCount(unsentCount, 'change')} that the server does not. Kept changes stay encrypted here until you sign in again.`,
+    title: 'Keep your work on this phone?',
+    message: `${risk} Kept work stays encrypted here until you sign in again.`,
     confirmLabel: 'Discard and sign out',
     alternativeLabel: 'Keep and sign out',
     cancelLabel: 'Stay signed in',
@@ -31,8 +36,10 @@ export default function SignOutButton() {
 
   const [signOut, isSigningOut] = useAction(async () => {
     // If this sync fails, the dialog reports what is left.
-    if (store.countUnsent() > 0) await Promise.allSettled([sync.syncAll()]);
-    const answer = await showDialog(buildDialog(store.countUnsent()));
+    await Promise.allSettled([sync.syncAll()]);
+    const answer = await showDialog(
+      buildDialog(store.countUnsent(), sync.state.getState().needsSignIn),
+    );
     if (answer) await account.signOut({ shouldKeepData: answer === 'alternative' });
   });
 

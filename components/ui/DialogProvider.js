@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { DialogContext } from '../../contexts/DialogContext.js';
 import Button from './Button.js';
 import Sheet from './Sheet.js';
@@ -32,17 +32,26 @@ function ConfirmDialog({ dialog, onAnswer }) {
 
 export default function DialogProvider({ children }) {
   const [dialog, setDialog] = useState(null);
-  const showDialog = (options) => new Promise((resolve) => setDialog({ ...options, resolve }));
+  const resolveRef = useRef(null);
+
+  /** A dialog that a newer one replaces counts as cancelled. */
+  function showDialog(options) {
+    resolveRef.current?.(null);
+    setDialog(options);
+    return new Promise((resolve) => {
+      resolveRef.current = resolve;
+    });
+  }
 
   function handleAnswer(answer) {
     setDialog(null);
-    dialog.resolve(answer);
+    resolveRef.current(answer);
   }
 
   return (
     <DialogContext value={showDialog}>
       {children}
-      {dialog && <ConfirmDialog dialog={dialog} onAnswer={handleAnswer} />}
+      {dialog && <ConfirmDialog key={dialog.title} dialog={dialog} onAnswer={handleAnswer} />}
     </DialogContext>
   );
 }

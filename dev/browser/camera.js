@@ -1,22 +1,23 @@
 import { camera as phoneCamera } from '../../device/camera.js';
-
-const RETRY_INTERVAL_MS = 100;
-const MAX_ATTEMPTS = 30;
+import { PHOTO_ASPECT_RATIO } from '../../domain/photos.js';
 
 async function checkAccess(getPermission) {
   const devices = await navigator.mediaDevices.enumerateDevices();
   return devices.some(({ kind }) => kind === 'videoinput') ? getPermission() : 'unavailable';
 }
 
-/** A webcam reports ready before it has a frame. */
-async function takePicture(cameraView, attemptCount = 1) {
-  try {
-    return await phoneCamera.takePicture(cameraView);
-  } catch (error) {
-    if (attemptCount === MAX_ATTEMPTS) throw error;
-    await new Promise((resolve) => setTimeout(resolve, RETRY_INTERVAL_MS));
-    return takePicture(cameraView, attemptCount + 1);
-  }
+/** A phone's picture matches its 3:4 preview, so the webcam's wider frame is cropped to that. */
+async function takePicture() {
+  const video = document.querySelector('video');
+  // A webcam reports ready before it has a frame.
+  await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  const { videoWidth, videoHeight } = video;
+  const width = Math.min(videoWidth, videoHeight * PHOTO_ASPECT_RATIO);
+  const canvas = new OffscreenCanvas(width, width / PHOTO_ASPECT_RATIO);
+  canvas
+    .getContext('2d')
+    .drawImage(video, (canvas.width - videoWidth) / 2, (canvas.height - videoHeight) / 2);
+  return URL.createObjectURL(await canvas.convertToBlob());
 }
 
 /** A webcam is always mirrored, but a phone mirrors only its front camera. */

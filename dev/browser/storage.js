@@ -1,4 +1,14 @@
-import { createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
+import {
+  createStore,
+  del,
+  delMany,
+  get,
+  getMany,
+  keys,
+  promisifyRequest,
+  set,
+  setMany,
+} from 'idb-keyval';
 
 const isInside = (path, directory) =>
   directory === '' || path === directory || path.startsWith(`${directory}/`);
@@ -28,8 +38,9 @@ export function createPersistentStores() {
       writeFile: (path, bytes) => set(path, { path, bytes, modifiedAt: Date.now() }, fileStore),
       removePath: (path) => delMany([path, getDirectoryRange(path)], fileStore),
       async listFiles(directory) {
-        const paths = (await keys(fileStore)).filter((path) => isInside(path, directory));
-        return (await getMany(paths, fileStore)).filter(Boolean).map((file) => ({
+        const range = getDirectoryRange(directory);
+        const files = await fileStore('readonly', (store) => promisifyRequest(store.getAll(range)));
+        return files.map((file) => ({
           path: file.path.slice(directory.length + 1),
           byteCount: file.bytes.length,
           modifiedAt: file.modifiedAt,

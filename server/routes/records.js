@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { idSchema } from '@skinloupe/domain/fieldSchemas.js';
+import compression from 'compression';
 import { Router } from 'express';
 import { z } from 'zod';
 import { parseId } from '../http/params.js';
@@ -22,7 +23,7 @@ function assignId(kind, body, pathId) {
 export function createRecordRouter({ records, epoch }) {
   const router = Router();
 
-  router.get('/changes', ({ table, query }, response) => {
+  router.get('/changes', compression(), ({ table, query }, response) => {
     response.json({ epoch, ...table.listChanges(changesQuerySchema.parse(query).since) });
   });
 

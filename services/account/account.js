@@ -13,6 +13,7 @@ export function createAccount(device) {
   const keychain = createKeychain(device);
   const lock = createLock({ device, keychain });
   const runExclusive = pLimit(1);
+  device.subscribeToAppState(lock.handleAppState);
 
   async function enterWorkspace(user) {
     const cipher = await keychain.loadCipher(user.id);
@@ -75,7 +76,9 @@ export function createAccount(device) {
   /** With `shouldKeepData`, the account's data stays encrypted here until it signs in again. */
   async function signOut({ shouldKeepData }) {
     const { token } = keychain.getCredentials();
-    await runExclusive(leaveWorkspace, state.getState().workspace, { shouldKeepData });
+    const { workspace } = state.getState();
+    if (shouldKeepData) await workspace.store.persist();
+    await runExclusive(leaveWorkspace, workspace, { shouldKeepData });
     // Signing out works offline. The token is gone from this phone, and expires on the server.
     await Promise.allSettled([createApi({ device, getToken: () => token }).signOut()]);
   }

@@ -65,20 +65,13 @@ export function createPhotoCache({ store, api, photoFiles, runExclusive }) {
     });
   }
 
-  /** Removes files that a crash left without a record. Only recent visits can have any. */
-  async function removeOrphanFiles(sessionIds) {
-    await store.runWithVisits(sessionIds, async () => {
-      for (const sessionId of sessionIds) {
-        await runExclusive(async () => {
-          const files = isStoreIntact() ? await photoFiles.listFiles(sessionId) : [];
-          const orphans = files.filter((file) => !hasRecord(file));
-          if (orphans.length === 0) return;
-          // A deletion that is only in memory must be stored before its files go.
-          await store.persist();
-          for (const file of orphans) await photoFiles.removeFile(file, file.size);
-        });
-      }
-    });
+  /** Removes files that a crash left without a record. Call it before the store changes. */
+  async function removeOrphanFiles() {
+    if (!isStoreIntact()) return;
+    const files = await Promise.all(store.listRecentVisitIds().map(photoFiles.listFiles));
+    for (const file of files.flat()) {
+      if (!hasRecord(file)) await photoFiles.removeFile(file, file.size);
+    }
   }
 
   return { loadPhoto, evictFiles, removeOrphanFiles };

@@ -3,7 +3,6 @@ import {
   findMainPhoto,
   listFreeSlots,
   listReplacedIds,
-  PHOTO_ASPECT_RATIO,
   PHOTO_LIMIT_MESSAGE,
 } from '../../domain/photos.js';
 import { canAddPhotos } from '../../domain/session.js';
@@ -31,7 +30,7 @@ export function createPhotoEditor(dependencies) {
   }
 
   /** Stores the files first and the record second, so that no record lacks its file. */
-  async function storePhoto(uri, transform, fields) {
+  async function storePhoto(uri, fields, transform) {
     const [full, preview] = await renderJpegs(uri, transform);
     const fullBytes = await device.consumeFile(full.uri);
     const previewBytes = await device.consumeFile(preview.uri);
@@ -61,7 +60,7 @@ export function createPhotoEditor(dependencies) {
   }
 
   /** Adds the image at `uri` to `slot`, replacing its main photo. Returns the new photo's id. */
-  function addPhoto({ sessionId, slot, uri, isCameraFrame = false }) {
+  function addPhoto({ sessionId, slot, uri }) {
     return runInVisit(sessionId, () => {
       const visit = store.getVisit(sessionId);
       if (!visit) throw new UserError('This session has been deleted.');
@@ -69,7 +68,7 @@ export function createPhotoEditor(dependencies) {
         ? null
         : findMainPhoto(visit.photos, slot.phase, slot.angle);
       validateNewPhoto(visit, slot, replacedPhoto);
-      return storePhoto(uri, isCameraFrame ? { aspectRatio: PHOTO_ASPECT_RATIO } : {}, {
+      return storePhoto(uri, {
         ...getSlot(slot),
         sessionId,
         clientId: visit.session.clientId,
@@ -85,7 +84,7 @@ export function createPhotoEditor(dependencies) {
     const copy = viewingCopies.acquireCopy(photo, 'full');
     try {
       const uri = await copy.uriPromise;
-      return await runInVisit(sessionId, () => storePhoto(uri, transform, fields));
+      return await runInVisit(sessionId, () => storePhoto(uri, fields, transform));
     } finally {
       copy.release();
     }
@@ -104,12 +103,17 @@ export function createPhotoEditor(dependencies) {
     });
   }
 
-  /** Also deletes the hidden photos that `photo` replaces, which would otherwise reappear. */
+  /**
+   * Also deletes the hidden photos that `photo` replaces, which would otherwise reappear. If its
+   * file never arrived from another phone, they may be the only copies, and they do reappear.
+   */
   function deletePhoto(photo) {
     return runInVisit(photo.sessionId, async () => {
       const entries = listLiveEntries(store.getVisitEntries(photo.sessionId), 'photos');
       const photos = entries.map((entry) => entry.record);
-      const ids = [photo.id, ...listReplacedIds(photo, photos)];
+      const hasFile =
+        photo.uploadState === 'uploaded' || store.getEntry(getPhotoKey(photo)).needsUpload;
+      const ids = [photo.id, ...(hasFile ? listReplacedIds(photo, photos) : [])];
       await records.deleteRecords(entries.filter(({ id }) => ids.includes(id)));
       await sharing.removeSharedFiles();
     });

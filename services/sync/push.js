@@ -9,12 +9,15 @@ import { formatKey, runWithQueue } from './queue.js';
 const PASS_ENDING_CODES = ['unauthorized', 'account_deleted', 'rate_limited'];
 const DAMAGED_PHOTO_MESSAGE = 'The photo’s file on this phone is damaged. Delete it and retake it.';
 
-/** Returns the id of the client or session whose other entries must wait for `entry`. */
+/** Returns the ids that must reach the server before `entry` can. */
+const listPrerequisiteIds = ({ sessionId, record }) =>
+  [record?.clientId, sessionId, record?.replacesId].filter(Boolean);
+
+/** Returns the prerequisite that is unmet while `entry` is unsent, or null. */
 function getBlockedId({ kind, id, sessionId, record }) {
-  if (kind === 'clients') return id;
-  // A deleted photo may be making room for a new one.
-  const blocksVisit = kind === 'sessions' || (kind === 'photos' && record === null);
-  return blocksVisit ? sessionId : null;
+  if (kind === 'plans') return null;
+  // A deleted photo may be making room in its session for a new one.
+  return kind === 'photos' && record === null ? sessionId : id;
 }
 
 export function createPusher({ store, api, photoFiles }) {
@@ -67,10 +70,10 @@ export function createPusher({ store, api, photoFiles }) {
     for (const key of keys) {
       const entry = store.getEntry(key);
       if (!entry.isDirty) continue;
-      const isBlocked = blockedIds.has(entry.record?.clientId) || blockedIds.has(entry.sessionId);
+      const isBlocked = listPrerequisiteIds(entry).some((id) => blockedIds.has(id));
       const sendRequest = entry.record ? api.putRecord : api.deleteRecord;
       const isAccepted = !isBlocked && isDue(entry) && (await sendEntry(entry, sendRequest));
-      if (!isAccepted && getBlockedId(entry)) blockedIds.add(getBlockedId(entry));
+      if (!isAccepted) blockedIds.add(getBlockedId(entry));
     }
   }
 

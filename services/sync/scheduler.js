@@ -77,6 +77,7 @@ export function createScheduler({ device, sync, runPass }) {
 
     stop() {
       isActive = false;
+      scheduledAt = Infinity;
       clearTimeout(timer);
       subscriptions.forEach((subscription) => subscription.remove());
     },

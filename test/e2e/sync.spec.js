@@ -55,6 +55,13 @@ test('an expired token asks for the password and keeps the work', async ({ app, 
   await expect.poll(() => api.listRecords('clients')).toHaveLength(1);
 });
 
+test('sign-out with an expired token offers to keep the data', async ({ app, server }) => {
+  await app.signIn('/settings');
+  server.injectFault(FAULTS.unauthorized);
+  await app.tapControl('Sign out');
+  await expect(app.getControl('Keep and sign out')).toBeVisible();
+});
+
 test('sign-out counts unsent work, and the next account sees none of it', async ({
   app,
   context,

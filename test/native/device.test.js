@@ -3,6 +3,7 @@ import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { parseApiUrl } from '../../device/apiUrl.js';
+import { createCipher } from '../../device/crypto.js';
 import { files } from '../../device/files.js';
 import { printer } from '../../device/printer.js';
 import { storage } from '../../device/storage.js';
@@ -10,6 +11,14 @@ import { createUploadPart } from '../../device/uploadPart.js';
 
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///Print/a.pdf', base64: 'AQID' })),
+}));
+
+// Decrypts every input to [1, 2, 3], followed by the zero bytes that Android 9 appends.
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => 'random-id',
+  AESEncryptionKey: { import: async () => 'key' },
+  AESSealedData: { fromCombined: (bytes) => bytes },
+  aesDecryptAsync: async () => Uint8Array.of(1, 2, 3, ...Array(16).fill(0)),
 }));
 
 const isIos = Platform.OS === 'ios';
@@ -24,6 +33,11 @@ test('an upload part passes through Expo’s multipart encoder', async () => {
   expect(Buffer.from(body).toString()).toContain(
     'name="file"; filename="photo.jpg"\r\ncontent-type: image/jpeg\r\n\r\nJPEG\r\n',
   );
+});
+
+test('decryption drops the padding that old Android versions add', async () => {
+  const cipher = await createCipher('00');
+  expect([...(await cipher.decrypt(new Uint8Array(12 + 3 + 16)))]).toEqual([1, 2, 3]);
 });
 
 test('a short value is padded past the manifest limit on iOS alone', async () => {

@@ -56,6 +56,13 @@ describe('unsent work kept on a shared phone', () => {
   });
 });
 
+test('keeping work that cannot be stored leaves the account signed in', async ({ phone }) => {
+  phone.isStorageFull = true;
+  await expect(phone.addClient()).rejects.toThrow();
+  await expect(phone.account.signOut({ shouldKeepData: true })).rejects.toThrow('Not saved');
+  expect(phone.store.listClients()).toHaveLength(1);
+});
+
 test('secrets that outlive a reinstall sign nobody in', async ({ phone }) => {
   phone.disk.values.clear();
   await phone.launch();

@@ -119,3 +119,41 @@ test('a new phone downloads no photo until one is viewed', async ({ api, phone }
   await phone.sync();
   expect([phone.store.listSessions()[0].photoCount, phone.disk.files.size]).toEqual([1, 0]);
 });
+
+test('a truncated download is not cached', async ({ api, phone }) => {
+  const photo = await api.createUploadedPhoto(await api.createSession());
+  await phone.sync();
+  phone.injectFault(
+    async (sendRequest) => new Response(SMALL_JPEG.subarray(0, 100), await sendRequest()),
+  );
+  await expect(phone.workspace.photoCache.loadPhoto(photo, 'full')).rejects.toThrow(
+    'No connection',
+  );
+  expect(phone.disk.files.size).toBe(0);
+});
+
+test('a second retake waits for the first, so that the original is deleted too', async ({
+  api,
+  phone,
+}) => {
+  const sessionId = await phone.addSession();
+  await phone.addPhoto(sessionId);
+  phone.injectFault(NETWORK.serverError, new RegExp(await phone.addPhoto(sessionId)));
+  const latestId = await phone.addPhoto(sessionId);
+  await phone.sync();
+  phone.clearFault();
+  await phone.sync();
+  expect(await api.listRecords('photos')).toMatchObject([{ id: latestId }]);
+});
+
+test('deleting a replacement whose file never arrived brings back the original', async ({
+  api,
+  phone,
+}) => {
+  const session = await api.createSession();
+  const original = await api.createUploadedPhoto(session);
+  const { body: replacement } = await api.postPhoto(session, { replacesId: original.id });
+  await phone.sync();
+  await phone.workspace.photoEditor.deletePhoto(replacement);
+  expect((await phone.loadVisit(session.id)).photos).toEqual([original]);
+});

@@ -62,3 +62,12 @@ test('a stopped scheduler runs nothing', async () => {
   await vi.advanceTimersByTimeAsync(5 * MINUTE_MS);
   expect(passTimes).toHaveLength(1);
 });
+
+test('a stopped scheduler can be started again', async () => {
+  const { scheduler, passTimes } = await startScheduler();
+  scheduler.stop();
+  await vi.advanceTimersByTimeAsync(5 * MINUTE_MS);
+  scheduler.start();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(passTimes).toHaveLength(2);
+});

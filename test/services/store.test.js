@@ -133,7 +133,6 @@ describe('a crash', () => {
     expect(phone.disk.files.size).toBe(2);
 
     await phone.launch();
-    await phone.sync();
 
     expect(phone.disk.files.size).toBe(0);
   });
