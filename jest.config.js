@@ -13,6 +13,13 @@ export default {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/setup.js'],
+    // Compiles components as the release bundle does.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [
       `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
       'react-native-reanimated/plugin',

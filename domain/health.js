@@ -39,3 +39,11 @@ export function describeHealthFlags(healthFlags) {
   if (!healthFlags) return 'Not recorded';
   return healthFlags.map((flag) => HEALTH_FLAGS[flag].label).join('; ') || 'Nothing reported';
 }
+
+/** Returns cautions that the rules cannot give, because they need the practitioner's judgment. */
+export function listHealthReminders(client, session) {
+  return [
+    client.allergies && `Check every product against the client’s allergies: ${client.allergies}`,
+    client.healthFlags && !session.healthFlags && 'Health check not confirmed in this session',
+  ].filter(Boolean);
+}

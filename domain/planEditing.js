@@ -7,11 +7,17 @@ import { matchRules, needsReferral, removeExcludedItems } from './ruleMatching.j
 const LIST_FIELDS = {
   modalities: { isSame: Object.is, getLabel: (modality) => describeModality(modality).label },
   products: { isSame: isSameProduct, getLabel: (product) => product.name },
-  postCare: { isSame: Object.is, getLabel: (line) => `“${line}”` },
 };
 
 const subtractItems = (items, others, isSame = Object.is) =>
   items.filter((item) => !others.some((other) => isSame(item, other)));
+
+const hasReferral = (plan) => plan.postCare.includes(REFERRAL_LINE);
+
+function setReferral(postCare, isDue) {
+  const otherLines = subtractItems(postCare, [REFERRAL_LINE]);
+  return isDue ? [REFERRAL_LINE, ...otherLines] : otherLines;
+}
 
 function getPlanContent({ treatment, modalities, products, postCare, postCareNotes }) {
   return { treatment, modalities, products, postCare, postCareNotes };
@@ -46,12 +52,22 @@ export function rebasePlan(plan, suggestedPlan) {
     const keptItems = subtractItems(plan[field], obsoleteItems, isSame);
     const addedItems = subtractItems(newItems, plan[field], isSame);
     updatedPlan[field] = [...keptItems, ...addedItems];
-    changes.push(
-      ...addedItems.map((item) => `Add ${getLabel(item)}`),
-      ...subtractItems(plan[field], keptItems).map((item) => `Remove ${getLabel(item)}`),
-    );
+    const removedItems = subtractItems(plan[field], keptItems);
+    if (addedItems.length > 0) changes.push(`Add ${addedItems.map(getLabel).join(', ')}`);
+    if (removedItems.length > 0) changes.push(`Remove ${removedItems.map(getLabel).join(', ')}`);
   }
-  return { updatedPlan, changes };
+  const isReferralDue = hasReferral(suggestedPlan);
+  if (isReferralDue !== hasReferral(baseline) && isReferralDue !== hasReferral(plan)) {
+    updatedPlan.postCare = setReferral(plan.postCare, isReferralDue);
+    changes.push(`${isReferralDue ? 'Add' : 'Remove'} the physician referral`);
+  }
+  return {
+    updatedPlan: setModalities(
+      { ...updatedPlan, modalities: plan.modalities },
+      updatedPlan.modalities,
+    ),
+    changes,
+  };
 }
 
 /** Sets the modalities, and adds or removes the post-care lines that depend on the change. */
@@ -60,7 +76,11 @@ export function setModalities(plan, modalities) {
   const currentLines = suggestPostCare(modalities);
   const addedLines = subtractItems(currentLines, [...previousLines, ...plan.postCare]);
   const keptLines = subtractItems(plan.postCare, subtractItems(previousLines, currentLines));
-  return { ...plan, modalities, postCare: [...addedLines, ...keptLines] };
+  return {
+    ...plan,
+    modalities,
+    postCare: setReferral([...addedLines, ...keptLines], hasReferral(plan)),
+  };
 }
 
 /** Adds a library product. It replaces the category's generic line if there is exactly one. */
@@ -83,10 +103,9 @@ export function copyPreviousPlan(previousPlan, findings) {
   const rules = matchRules(findings);
   const allowedItems = removeExcludedItems(rules, previousPlan);
   const { postCare } = setModalities(previousPlan, allowedItems.modalities);
-  const routineLines = subtractItems(postCare, [REFERRAL_LINE]);
   return {
     ...allowedItems,
-    postCare: needsReferral(rules) ? [REFERRAL_LINE, ...routineLines] : routineLines,
+    postCare: setReferral(postCare, needsReferral(rules)),
     postCareNotes: '',
     baseline: previousPlan.baseline,
   };

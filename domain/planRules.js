@@ -61,6 +61,14 @@ function collectProducts(rules, category) {
   return [...lines, ...substitutes];
 }
 
+/** Returns one line for each distinct reason. */
+function describeConflicts(excludedItems) {
+  return [...new Set(excludedItems.map((item) => item.reason))].map((reason) => {
+    const labels = excludedItems.filter((item) => item.reason === reason).map((item) => item.label);
+    return `${labels.join(', ')} ${labels.length === 1 ? 'is' : 'are'} in the plan but not advised: ${reason}.`;
+  });
+}
+
 /** Returns the cautions for `plan`, suggested or edited, with the most urgent first. */
 export function listCautions(findings, plan) {
   const rules = matchRules(findings);
@@ -70,9 +78,7 @@ export function listCautions(findings, plan) {
   );
   return [
     ...cautionRules.filter((rule) => rule.isUrgent).map((rule) => rule.caution),
-    ...listExcludedItems(rules, plan).map(
-      ({ label, reason }) => `${label} is in the plan but not advised: ${reason}.`,
-    ),
+    ...describeConflicts(listExcludedItems(rules, plan)),
     ...cautionRules.filter((rule) => !rule.isUrgent).map((rule) => rule.caution),
     ...(findings.healthFlags ? [] : ['Health check not recorded']),
   ];

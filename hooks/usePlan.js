@@ -1,3 +1,4 @@
+import { listHealthReminders } from '../domain/health.js';
 import { resolvePlan } from '../domain/planEditing.js';
 import { listCautions, suggestPlan } from '../domain/planRules.js';
 import { matchRules } from '../domain/ruleMatching.js';
@@ -13,6 +14,6 @@ export function usePlan(client, visit) {
     suggestion,
     plan,
     rules: matchRules(findings),
-    cautions: listCautions(findings, plan),
+    cautions: [...listCautions(findings, plan), ...listHealthReminders(client, visit.session)],
   };
 }

@@ -42,6 +42,7 @@ export default function CameraScreen({ client, visit: { session, photos }, initi
   const ghostPhoto = slot.isExtra ? undefined : findGhostPhoto(history, session.id, slot);
   const findPhoto = (angle) =>
     slot.isExtra ? undefined : findMainPhoto(photos, slot.phase, angle);
+  const [isRetake] = useState(() => findPhoto(initialSlot.angle) !== undefined);
   const selectAngle = (angle) => setSlot({ ...slot, angle });
 
   function advanceAngle() {
@@ -49,7 +50,7 @@ export default function CameraScreen({ client, visit: { session, photos }, initi
     const nextAngle = angles
       .slice(angles.indexOf(slot.angle) + 1)
       .find((angle) => !findPhoto(angle));
-    if (nextAngle) selectAngle(nextAngle);
+    if (nextAngle && !isRetake) selectAngle(nextAngle);
     // The user may have closed the camera while the last shot was being saved.
     else if (navigation.isFocused()) navigateBack();
   }

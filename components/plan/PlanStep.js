@@ -1,4 +1,5 @@
 import { usePlan } from '../../hooks/usePlan.js';
+import DoubleTapGuard from '../ui/DoubleTapGuard.js';
 import Text from '../ui/Text.js';
 import Cautions from './Cautions.js';
 import HeldBackCard from './HeldBackCard.js';
@@ -9,9 +10,10 @@ import TreatmentCard from './TreatmentCard.js';
 
 export default function PlanStep({ client, visit, previousVisit, editor }) {
   const { cautions, ...analysis } = usePlan(client, visit);
+  const { modalities, products } = analysis.plan;
   const planProps = { ...analysis, onChange: editor.savePlan };
   return (
-    <>
+    <DoubleTapGuard contentKey={JSON.stringify([modalities, products])}>
       <Text variant="caption">
         {visit.session.skinType
           ? 'Suggested from your findings by a fixed set of rules. Change anything you like.'
@@ -26,6 +28,6 @@ export default function PlanStep({ client, visit, previousVisit, editor }) {
       <HeldBackCard {...planProps} />
       <ProductsCard {...planProps} allergies={client.allergies} />
       <PostCareCard {...planProps} />
-    </>
+    </DoubleTapGuard>
   );
 }

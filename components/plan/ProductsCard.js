@@ -23,8 +23,9 @@ const MAX_LIBRARY_CHIPS = 4;
 
 export default function ProductsCard({ plan, suggestion, rules, allergies, onChange }) {
   const library = useProducts();
-  /** `{line, index}`, where a new line has the index -1. */
-  const [editing, setEditing] = useState(null);
+  const [editedLine, setEditedLine] = useState(null);
+  // Null while a new line is being added.
+  const [editedIndex, setEditedIndex] = useState(null);
 
   const listUnusedProducts = (category) =>
     library.filter(
@@ -33,14 +34,19 @@ export default function ProductsCard({ plan, suggestion, rules, allergies, onCha
         !plan.products.some((line) => isSameProduct(line, product)),
     );
 
+  function startEditing(line, index) {
+    setEditedLine(line);
+    setEditedIndex(index);
+  }
+
   /** A null `newLine` removes the line being edited. */
   function finishEditing(newLine) {
     const products =
-      editing.index === -1
+      editedIndex === null
         ? [...plan.products, newLine]
-        : plan.products.map((line, index) => (index === editing.index ? newLine : line));
+        : plan.products.map((line, index) => (index === editedIndex ? newLine : line));
     onChange({ ...plan, products: products.filter(Boolean) });
-    setEditing(null);
+    setEditedLine(null);
   }
 
   function renderLine(line) {
@@ -50,7 +56,7 @@ export default function ProductsCard({ plan, suggestion, rules, allergies, onCha
         key={index}
         title={formatProductName(line)}
         subtitle={line.usage}
-        onPress={() => setEditing({ line, index })}
+        onPress={() => startEditing(line, index)}
       >
         <Reason
           exclusion={findProductExclusion(rules, line)}
@@ -60,30 +66,32 @@ export default function ProductsCard({ plan, suggestion, rules, allergies, onCha
     );
   }
 
+  function renderLibraryChip(product) {
+    const isExcluded = findProductExclusion(rules, product) !== null;
+    const label = isExcluded ? `${product.name} (not advised)` : product.name;
+    return (
+      <Chip
+        key={product.id}
+        label={label}
+        icon={isExcluded ? 'warning-outline' : 'bookmark-outline'}
+        aria-label={`Use ${label}`}
+        onPress={() => onChange(addLibraryProduct(plan, product))}
+      />
+    );
+  }
+
   function renderCategory({ category, label, pluralLabel, products }) {
     return (
       <View key={category} role="group" aria-label={pluralLabel} style={styles.category}>
         <Text variant="overline">{pluralLabel}</Text>
         {products.map(renderLine)}
         <Row wraps gap="sm" style={styles.chips}>
-          {listUnusedProducts(category)
-            .slice(0, MAX_LIBRARY_CHIPS)
-            .map((product) => (
-              <Chip
-                key={product.id}
-                label={product.name}
-                icon="bookmark-outline"
-                aria-label={`Use ${product.name}`}
-                onPress={() => onChange(addLibraryProduct(plan, product))}
-              />
-            ))}
+          {listUnusedProducts(category).slice(0, MAX_LIBRARY_CHIPS).map(renderLibraryChip)}
           <Chip
             label="Add"
             icon="add"
             aria-label={`Add ${label}`}
-            onPress={() =>
-              setEditing({ line: createProductLine({ category, name: '' }), index: -1 })
-            }
+            onPress={() => startEditing(createProductLine({ category, name: '' }), null)}
           />
         </Row>
       </View>
@@ -99,13 +107,13 @@ export default function ProductsCard({ plan, suggestion, rules, allergies, onCha
           : 'Tap a line to edit it. Products saved in your library, under Settings, appear here.'}
       </Text>
       {groupByCategory(plan.products).map(renderCategory)}
-      {editing && (
+      {editedLine && (
         <ProductLineSheet
-          line={editing.line}
-          libraryProducts={listUnusedProducts(editing.line.category)}
+          line={editedLine}
+          libraryProducts={listUnusedProducts(editedLine.category)}
           onSave={finishEditing}
-          onRemove={editing.index === -1 ? undefined : () => finishEditing(null)}
-          onClose={() => setEditing(null)}
+          onRemove={editedIndex === null ? undefined : () => finishEditing(null)}
+          onClose={() => setEditedLine(null)}
         />
       )}
     </Card>

@@ -58,7 +58,7 @@ function Letterhead({ title, businessName, practitionerName, clientName, isPract
         {businessName && <Text variant="caption">{practitionerName}</Text>}
       </View>
       <View>
-        <Text variant="display">{clientName}</Text>
+        <Text variant="title">{clientName}</Text>
         <Row wraps gap="sm">
           <Text>{date}</Text>
           {isPractice && <PracticeBadge />}

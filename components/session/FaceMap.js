@@ -17,7 +17,7 @@ function getTargetStyle({ x, y, radiusX, radiusY }) {
   };
 }
 
-/** Hidden from screen readers, which use the zone tabs beside it. */
+/** Hidden from screen readers, which use the zone chips beside it. */
 export default function FaceMap({ pores, activeZone, onSelectZone }) {
   return (
     <View aria-hidden style={styles.map}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   countUnanswered,
   FITZPATRICK_TYPES,
@@ -9,6 +9,8 @@ import { palette, radii, spacing } from '../../utils/theme.js';
 import Button from '../ui/Button.js';
 import { Row } from '../ui/Layout.js';
 import Text from '../ui/Text.js';
+
+const SHORT_WINDOW_HEIGHT = 700;
 
 function describeTotal({ fitzAnswers, fitzType }) {
   const total = sumAnswers(fitzAnswers);
@@ -46,6 +48,8 @@ export default function FitzpatrickTotal({ session, editor }) {
   const { fitzAnswers, fitzType } = session;
   const unansweredCount = countUnanswered(fitzAnswers);
   const scoredType = getFitzpatrickType(sumAnswers(fitzAnswers));
+  const needsConfirmation = unansweredCount === 0 && !fitzType;
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   if (unansweredCount === fitzAnswers.length) return null;
 
   return (
@@ -53,16 +57,17 @@ export default function FitzpatrickTotal({ session, editor }) {
       <Text variant="label" align="center" aria-live="polite" maxFontSizeMultiplier={1.3}>
         {describeTotal(session)}
       </Text>
-      <Row gap="xs">
-        {Object.keys(FITZPATRICK_TYPES).map((type) => (
-          <Band key={type} type={type} isActive={type === scoredType} />
-        ))}
-      </Row>
-      {unansweredCount === 0 && !fitzType && (
+      {!(needsConfirmation && isShortWindow) && (
+        <Row gap="xs">
+          {Object.keys(FITZPATRICK_TYPES).map((type) => (
+            <Band key={type} type={type} isActive={type === scoredType} />
+          ))}
+        </Row>
+      )}
+      {needsConfirmation && (
         <Button
           label={`Confirm Type ${scoredType}`}
           icon="checkmark"
-          variant="secondary"
           onPress={() => editor.updateAssessment(() => ({ fitzType: scoredType }))}
         />
       )}

@@ -1,10 +1,13 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { describePores, findNextZone, PORE_SHAPES, PORE_ZONES } from '../../domain/pores.js';
 import { isCompleted } from '../../domain/session.js';
 import { drawPoreShape } from '../../utils/drawings.js';
 import Card from '../ui/Card.js';
+import { ChipGroup } from '../ui/Chip.js';
 import ChoiceGroup, { listOptions } from '../ui/ChoiceGroup.js';
-import SegmentedControl from '../ui/SegmentedControl.js';
+import DoubleTapGuard from '../ui/DoubleTapGuard.js';
+import { Row } from '../ui/Layout.js';
 import AssessmentStep from './AssessmentStep.js';
 import FaceMap from './FaceMap.js';
 
@@ -34,16 +37,28 @@ export default function PoresStep(stepProps) {
   return (
     <AssessmentStep {...stepProps} finding={FINDING}>
       <Card>
-        <FaceMap pores={session.pores} activeZone={zone} onSelectZone={setZone} />
-        <SegmentedControl label="Zone" options={ZONE_OPTIONS} value={zone} onChange={setZone} />
-        <ChoiceGroup
-          label={`${PORE_ZONES[zone].label} pore shape`}
-          options={SHAPE_OPTIONS}
-          value={session.pores[zone]}
-          isDisabled={isCompleted(session)}
-          onChange={pickShape}
-        />
+        <Row wraps gap="xs" style={styles.zones}>
+          <FaceMap pores={session.pores} activeZone={zone} onSelectZone={setZone} />
+          <View style={styles.zoneChips}>
+            <ChipGroup wraps label="Zone" options={ZONE_OPTIONS} value={zone} onChange={setZone} />
+          </View>
+        </Row>
+        <DoubleTapGuard contentKey={zone}>
+          <ChoiceGroup
+            label={`${PORE_ZONES[zone].label} pore shape`}
+            options={SHAPE_OPTIONS}
+            value={session.pores[zone]}
+            isDisabled={isCompleted(session)}
+            onChange={pickShape}
+          />
+        </DoubleTapGuard>
       </Card>
     </AssessmentStep>
   );
 }
+
+const styles = StyleSheet.create({
+  zones: { justifyContent: 'center' },
+  // One chip wide beside the face, or a full row beneath it on a narrow phone.
+  zoneChips: { flexBasis: 96, flexGrow: 1, maxWidth: 300 },
+});

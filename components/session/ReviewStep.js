@@ -10,6 +10,7 @@ import { formatCount } from '../../domain/text.js';
 import { useAction } from '../../hooks/useAction.js';
 import { usePlan } from '../../hooks/usePlan.js';
 import Cautions from '../plan/Cautions.js';
+import { ChangedFindingsOffer } from '../plan/PlanOffers.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
 import ListRow, { RowGroup } from '../ui/ListRow.js';
@@ -64,7 +65,7 @@ function DeleteSessionButton({ visit: { session, photos } }) {
 
 export default function ReviewStep({ client, visit, editor }) {
   const { session } = visit;
-  const { plan, cautions } = usePlan(client, visit);
+  const { plan, suggestion, cautions } = usePlan(client, visit);
   const missingSteps = isCompleted(session) ? [] : listMissingSteps(visit);
   const summaries = summarizeSteps(visit, plan).filter(
     ({ step }) => !missingSteps.some((missing) => missing.step === step),
@@ -87,6 +88,7 @@ export default function ReviewStep({ client, visit, editor }) {
         </RowGroup>
       )}
       <Cautions cautions={cautions} />
+      <ChangedFindingsOffer plan={plan} suggestion={suggestion} onChange={editor.savePlan} />
       <Banner
         icon="lock-closed-outline"
         message={`${isCompleted(session) ? 'Completing locked' : 'Completing locks'} the date, the findings of steps 2 to 5 and new before photos. The plan, after photos and teaching notes stay editable.`}

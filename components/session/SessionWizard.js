@@ -4,6 +4,7 @@ import { isCompleted, STEP, STEP_TITLES } from '../../domain/session.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useSessionEditor } from '../../hooks/useSessionEditor.js';
 import PlanStep from '../plan/PlanStep.js';
+import DoubleTapGuard from '../ui/DoubleTapGuard.js';
 import { HeaderButton, navigateBack } from '../ui/Header.js';
 import { Column } from '../ui/Layout.js';
 import Screen, { ScrollBody } from '../ui/Screen.js';
@@ -68,7 +69,9 @@ export default function SessionWizard({ client, visit, previousVisit }) {
             {STEP_TITLES[currentStep]}
           </Text>
         </Column>
-        <Step client={client} visit={visit} previousVisit={previousVisit} editor={editor} />
+        <DoubleTapGuard contentKey={currentStep}>
+          <Step client={client} visit={visit} previousVisit={previousVisit} editor={editor} />
+        </DoubleTapGuard>
       </ScrollBody>
     </Screen>
   );

@@ -14,10 +14,34 @@ import { navigateBack } from '../ui/Header.js';
 
 const CATEGORY_OPTIONS = listOptions(PRODUCT_CATEGORIES);
 
+function DeleteProductButton({ product, onBeforeLeave }) {
+  const { records } = useWorkspace();
+  const showDialog = useDialog();
+  const [deleteProduct] = useAction(async () => {
+    const isConfirmed = await showDialog({
+      title: `Delete ${product.name}?`,
+      message: 'Plans that already list it will not change.',
+      confirmLabel: 'Delete product',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onBeforeLeave();
+    navigateBack();
+    await records.deleteProduct(product.id);
+  });
+  return (
+    <Button
+      label="Delete"
+      icon="trash-outline"
+      variant="plainDestructive"
+      onPress={deleteProduct}
+    />
+  );
+}
+
 /** Edits `product`, or without one creates a product with `productId`. */
 export default function ProductForm({ productId, product }) {
   const { records } = useWorkspace();
-  const showDialog = useDialog();
   const form = useScreenForm({
     schema: productFieldsSchema,
     defaultValues: {
@@ -28,19 +52,6 @@ export default function ProductForm({ productId, product }) {
     onSave: (_values, changes) => records.saveProduct(productId, changes),
   });
   const category = useController({ control: form.control, name: 'category' });
-
-  const [deleteProduct] = useAction(async () => {
-    const isConfirmed = await showDialog({
-      title: `Delete ${product.name}?`,
-      message: 'Plans that already list it will not change.',
-      confirmLabel: 'Delete product',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    form.releaseGuard();
-    navigateBack();
-    await records.deleteProduct(productId);
-  });
 
   return (
     <FormScreen title={product ? 'Edit product' : 'New product'} form={form}>
@@ -70,14 +81,7 @@ export default function ProductForm({ productId, product }) {
         />
         {category.fieldState.error && <Banner tone="danger" message="Pick a category" />}
       </Card>
-      {product && (
-        <Button
-          label="Delete"
-          icon="trash-outline"
-          variant="plainDestructive"
-          onPress={deleteProduct}
-        />
-      )}
+      {product && <DeleteProductButton product={product} onBeforeLeave={form.releaseGuard} />}
     </FormScreen>
   );
 }

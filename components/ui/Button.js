@@ -13,14 +13,12 @@ const LABEL_COLORS = {
   disabled: palette.textSecondary,
 };
 
-/** `isInert` ignores presses without changing the appearance. */
 export default function Button({
   label,
   icon,
   variant = 'primary',
   isDisabled = false,
   isBusy = false,
-  isInert = false,
   fills = false,
   style,
   ...props
@@ -31,7 +29,7 @@ export default function Button({
     <Touchable
       aria-label={icon && label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy || isInert}
+      disabled={isDisabled || isBusy}
       style={[styles.button, styles[appearance], fills && styles.fill, style]}
       {...props}
     >

@@ -23,7 +23,11 @@ function ChoiceTile({ option, isSelected, style, ...props }) {
       style={[styles.tile, isSelected && styles.selectedTile, style]}
       {...props}
     >
-      {score !== undefined && <Text variant="badge">{score}</Text>}
+      {score !== undefined && (
+        <Text variant="badge" style={styles.score}>
+          {score}
+        </Text>
+      )}
       <Text
         variant="label"
         color={isSelected ? palette.primaryText : palette.heading}
@@ -87,6 +91,13 @@ const styles = StyleSheet.create({
   },
   selectedTile: { borderColor: palette.primaryText, backgroundColor: palette.primaryTint },
   inlineTile: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  score: {
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: radii.small,
+    backgroundColor: palette.inset,
+    overflow: 'hidden',
+  },
   text: { flexShrink: 1 },
   gridTile: { flexBasis: '45%', justifyContent: 'flex-start' },
   wideTile: { flexBasis: '100%' },

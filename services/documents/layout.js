@@ -53,7 +53,10 @@ export function renderDocument(letterhead, sections) {
           <p>${isPractice && html`<span class="badge">Practice</span>`} ${letterhead.date}</p>
         </div>
         ${sections}
-        <footer>${letterhead.footer}</footer>
+        <footer>
+          <p>${title} for <bdi>${clientName}</bdi>, ${letterhead.date}.</p>
+          <p>${letterhead.footer}</p>
+        </footer>
       </body>
     </html>`.text;
 }

@@ -10,6 +10,13 @@ export const STYLESHEET = html`<style>
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
   }
+  @page {
+    @bottom-right {
+      content: counter(page) ' of ' counter(pages);
+      color: ${palette.textSecondary};
+      font: 8pt sans-serif;
+    }
+  }
   body {
     color: ${palette.text};
     font:

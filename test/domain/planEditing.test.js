@@ -47,6 +47,12 @@ describe('when the findings change', () => {
     ]);
   });
 
+  test('post-care follows the modalities that the difference adds', () => {
+    const massagePlan = setModalities(buildUntouchedPlan(), ['massage']);
+    const { updatedPlan } = rebasePlan(massagePlan, buildSuggestion({ acne: 'marked' }));
+    expect(updatedPlan.postCare.join()).toMatch(/^See a physician.*For 72 hours/);
+  });
+
   test('applying the difference keeps the edits', () => {
     expect(rebasePlan(editedPlan, newSuggestion).updatedPlan.modalities).toEqual([
       'Gua sha',

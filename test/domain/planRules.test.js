@@ -95,8 +95,7 @@ test('cautions cover what the user added to the plan', () => {
     products: [{ category: 'serum', name: 'Night RÉTINOL 1%' }],
   };
   expect(listCautions(buildFindings({ healthFlags: ['pregnancy'] }), plan)).toEqual([
-    'Galvanic is in the plan but not advised: Pregnant or nursing.',
-    'Night RÉTINOL 1% is in the plan but not advised: Pregnant or nursing.',
+    'Galvanic, Night RÉTINOL 1% are in the plan but not advised: Pregnant or nursing.',
   ]);
 });
 

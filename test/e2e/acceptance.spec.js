@@ -103,7 +103,7 @@ test('acceptance 7: the report is a PDF with analysis, plan, photos and header',
   const { text, images } = await readPdf(bytes);
 
   expect(name).toBe('Skin report - Ana Silva - 2026-03-03.pdf');
-  expect(text).toMatch(/^Dana Reyes.*Oily.*Type IV.*Purifying facial/);
+  expect(text).toMatch(/Dana Reyes.*Oily.*Type IV.*Purifying facial/);
   expect(images).toHaveLength(1);
 });
 

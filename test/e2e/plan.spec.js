@@ -46,6 +46,21 @@ test('an edited plan is offered the difference when findings change', async ({ a
   await expect(app.getControl('Modalities', 'group')).toContainText(/Gua sha.*Microcurrent/);
 });
 
+test('Review offers a pending difference too', async ({ app, api }) => {
+  await openDraft({ app, api }, PLAN_DRAFT);
+  await app.tapControl('Remove Steam');
+  await app.tapControl('Back');
+  await app.pickChoice('Pigmentation', 'Mild');
+  await app.tapControl('Review');
+  await expect(app.getText('Remove Mechanical exfoliation')).toBeVisible();
+});
+
+test('a double tap removes one modality', async ({ app, api }) => {
+  await openDraft({ app, api }, PLAN_DRAFT);
+  await app.getControl('Remove Steam').dblclick();
+  await expect(app.getControl('Modalities', 'group')).toContainText(/^Mechanical exfoliation/);
+});
+
 test('a product line takes free text and a usage shortcut', async ({ app, api }) => {
   await openDraft({ app, api }, PLAN_DRAFT);
   await app.tapControl('Add Serum');
