@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os';
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import cors from 'cors';
@@ -57,10 +58,7 @@ function startMetro() {
     env: {
       EXPO_PUBLIC_DEV_API_PORT: ports.api,
       EXPO_PUBLIC_DEV_PRINTER_PORT: ports.printer,
-      // Interactive mode prints the QR code for the phone.
-      ...(isPhoneMode && { EXPO_UNSTABLE_HEADLESS: '0' }),
     },
-    stdio: [isPhoneMode ? 'inherit' : 'ignore', 'inherit', 'inherit'],
   });
   metro.once('exit', (exitCode) => process.exit(exitCode ?? 0));
   process.once('exit', () => metro.kill());
@@ -77,6 +75,13 @@ async function waitForApp() {
   if (!isPhoneMode) await (await fetch(appUrl + bundlePath)).arrayBuffer();
 }
 
+function listExpoGoUrls() {
+  return Object.values(networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => `exp://${address}:${ports.app}`);
+}
+
 // Exiting ends the servers here, Metro through the handler above, and Chromium through Playwright's.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit(0));
 
@@ -84,7 +89,7 @@ startMetro();
 const [{ apiUrl, mailUrl }] = await Promise.all([startBackend(), waitForApp()]);
 
 console.log(`
-App: ${appUrl}
+App: ${isPhoneMode ? listExpoGoUrls().join(' or ') : appUrl}
 API: ${apiUrl}
 Mail: ${mailUrl}
 Sample login: ${SAMPLE_LOGIN.email} / ${SAMPLE_LOGIN.password}

@@ -43,7 +43,7 @@ export function describeHealthFlags(healthFlags) {
 /** Returns cautions that the rules cannot give, because they need the practitioner's judgment. */
 export function listHealthReminders(client, session) {
   return [
-    client.allergies && `Check every product against the client’s allergies: ${client.allergies}`,
+    client.allergies && `Check the plan against the client’s allergies: ${client.allergies}`,
     client.healthFlags && !session.healthFlags && 'Health check not confirmed in this session',
   ].filter(Boolean);
 }

@@ -69,9 +69,8 @@ export default function ReportActions({ client, visit, report }) {
           <Button label="Add address" variant="secondary" onPress={() => setOpenSheet('add')} />
         </Banner>
       )}
-      {isOnline ? (
-        <SignInBanner />
-      ) : (
+      {isOnline && <SignInBanner />}
+      {!isOnline && client.email !== null && (
         <Banner icon="cloud-offline-outline" message="No connection, so emailing has to wait." />
       )}
       <Row wraps gap="sm">

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describePores, findNextZone, PORE_SHAPES, PORE_ZONES } from '../../domain/pores.js';
 import { isCompleted } from '../../domain/session.js';
 import { drawPoreShape } from '../../utils/drawings.js';
@@ -11,6 +11,7 @@ import { Row } from '../ui/Layout.js';
 import AssessmentStep from './AssessmentStep.js';
 import FaceMap from './FaceMap.js';
 
+const ZONE_CHIP_WIDTH = 96;
 const ZONE_OPTIONS = listOptions(PORE_ZONES);
 const SHAPE_OPTIONS = listOptions(PORE_SHAPES).map((option) => ({
   ...option,
@@ -26,6 +27,7 @@ const FINDING = {
 export default function PoresStep(stepProps) {
   const { visit, editor } = stepProps;
   const { session } = visit;
+  const { fontScale } = useWindowDimensions();
   const [zone, setZone] = useState(() => findNextZone(session.pores, 'forehead'));
 
   function pickShape(shape) {
@@ -39,7 +41,7 @@ export default function PoresStep(stepProps) {
       <Card>
         <Row wraps gap="xs" style={styles.zones}>
           <FaceMap pores={session.pores} activeZone={zone} onSelectZone={setZone} />
-          <View style={styles.zoneChips}>
+          <View style={[styles.zoneChips, { flexBasis: ZONE_CHIP_WIDTH * fontScale }]}>
             <ChipGroup wraps label="Zone" options={ZONE_OPTIONS} value={zone} onChange={setZone} />
           </View>
         </Row>
@@ -60,5 +62,5 @@ export default function PoresStep(stepProps) {
 const styles = StyleSheet.create({
   zones: { justifyContent: 'center' },
   // One chip wide beside the face, or a full row beneath it on a narrow phone.
-  zoneChips: { flexBasis: 96, flexGrow: 1, maxWidth: 300 },
+  zoneChips: { flexGrow: 1, maxWidth: 330 },
 });

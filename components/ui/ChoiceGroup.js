@@ -6,7 +6,8 @@ import { Row } from './Layout.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
 
-const SINGLE_COLUMN_FONT_SCALE = 1.4;
+// The narrowest window that fits two tiles at the default text size.
+const MIN_GRID_WIDTH = 320;
 
 /** Converts `{key: {label, ...}}` definitions to options. */
 export const listOptions = (definitions) =>
@@ -59,8 +60,8 @@ function ChoiceTile({ option, isSelected, style, ...props }) {
 
 /** Single choice among tiles. Described options form a grid; bare labels wrap in rows. */
 export default function ChoiceGroup({ label, options, value, onChange, isDisabled = false }) {
-  const { fontScale } = useWindowDimensions();
-  const gridStyle = [styles.gridTile, fontScale >= SINGLE_COLUMN_FONT_SCALE && styles.wideTile];
+  const { width, fontScale } = useWindowDimensions();
+  const gridStyle = [styles.gridTile, width / fontScale < MIN_GRID_WIDTH && styles.wideTile];
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -99,7 +100,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   text: { flexShrink: 1 },
-  gridTile: { flexBasis: '45%', justifyContent: 'flex-start' },
+  gridTile: { flexBasis: '45%', justifyContent: 'flex-start', paddingEnd: spacing.xxs },
   wideTile: { flexBasis: '100%' },
   drawing: { width: 36, height: 36 },
   checkmark: {

@@ -1,6 +1,8 @@
 import { camera as phoneCamera } from '../../device/camera.js';
 import { PHOTO_ASPECT_RATIO } from '../../domain/photos.js';
 
+const WARM_UP_FRAME_COUNT = 4;
+
 async function checkAccess(getPermission) {
   const devices = await navigator.mediaDevices.enumerateDevices();
   return devices.some(({ kind }) => kind === 'videoinput') ? getPermission() : 'unavailable';
@@ -9,8 +11,10 @@ async function checkAccess(getPermission) {
 /** A phone's picture matches its 3:4 preview, so the webcam's wider frame is cropped to that. */
 async function takePicture() {
   const video = document.querySelector('video');
-  // A webcam reports ready before it has a frame.
-  await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  // A webcam reports ready before it has a frame, and its first frames are black.
+  for (let count = 0; count < WARM_UP_FRAME_COUNT; count += 1) {
+    await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  }
   const { videoWidth, videoHeight } = video;
   const width = Math.min(videoWidth, videoHeight * PHOTO_ASPECT_RATIO);
   const canvas = new OffscreenCanvas(width, width / PHOTO_ASPECT_RATIO);

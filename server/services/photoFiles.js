@@ -50,8 +50,10 @@ export function createPhotoFileService({ database, cipher, files, fileDeletions,
     const photo = requireWriteTarget(table, 'photos', photoId);
     if (photo.uploadState === 'uploaded') return photo;
     for (const { stagedPath, path } of stagedFiles) files.commitFile(stagedPath, path);
-    const uploadedPhoto = { ...photo, uploadState: 'uploaded' };
-    table.writeRecord('photos', photoId, uploadedPhoto);
+    const uploadedPhoto = table.writeRecord('photos', photoId, {
+      ...photo,
+      uploadState: 'uploaded',
+    });
     deleteReplacedPhotos(table, photo);
     return uploadedPhoto;
   });

@@ -33,8 +33,7 @@ export function createRecordService({ database, fileDeletions }) {
       : { ...incoming, ownerId: table.ownerId };
     if (dequal(winner, stored)) return stored;
     validateRecord(table, kind, winner, stored);
-    table.writeRecord(kind, winner.id, winner);
-    return table.getRecord(kind, winner.id);
+    return table.writeRecord(kind, winner.id, winner);
   }
 
   /** Tombstones a record and its descendants. Call `purgeDeletedData` afterwards. */

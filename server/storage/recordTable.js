@@ -15,6 +15,11 @@ function readPage(rowIterator) {
   return { rows, more: false };
 }
 
+function addFileFields(photo, hasFile) {
+  const storagePath = getPhotoPath(photo.ownerId, photo.id, 'full');
+  return { ...photo, storagePath, uploadState: hasFile ? 'uploaded' : 'pending' };
+}
+
 /** Returns a function from an owner id to that owner's records: no query runs without an owner. */
 export function createRecordTable({ database, cipher }) {
   const selectOne = database.prepare(
@@ -47,9 +52,7 @@ export function createRecordTable({ database, cipher }) {
   function decodeRow({ owner_id: ownerId, kind, id, has_file: hasFile, content }) {
     if (content === null) return null;
     const record = JSON.parse(cipher.decrypt(content, `${ownerId}/${kind}/${id}`));
-    if (kind !== 'photos') return record;
-    const storagePath = getPhotoPath(ownerId, id, 'full');
-    return { ...record, storagePath, uploadState: hasFile ? 'uploaded' : 'pending' };
+    return kind === 'photos' ? addFileFields(record, hasFile) : record;
   }
 
   function createChange(row) {
@@ -65,17 +68,19 @@ export function createRecordTable({ database, cipher }) {
       return row && decodeRow(row);
     },
 
-    /** A null `record` writes a tombstone. */
+    /** Returns the record as `getRecord` would. A null `record` writes a tombstone. */
     writeRecord(kind, id, record) {
+      const hasFile = Number(record?.uploadState === 'uploaded');
       upsert.run({
         ownerId,
         kind,
         id,
         clientId: kind === 'sessions' ? (record?.clientId ?? null) : null,
         sessionId: record?.sessionId ?? null,
-        hasFile: Number(record?.uploadState === 'uploaded'),
+        hasFile,
         content: record && cipher.encrypt(JSON.stringify(record), `${ownerId}/${kind}/${id}`),
       });
+      return record && kind === 'photos' ? addFileFields(record, hasFile) : record;
     },
 
     /** Lists the sessions of a client, or the plan, photos and sends of a session. */

@@ -191,7 +191,7 @@ export const STYLESHEET = html`<style>
     align-items: center;
   }
   .trend svg {
-    max-width: 230pt;
+    max-width: 205pt;
   }
   ul {
     padding-left: 13pt;
@@ -215,7 +215,7 @@ export const STYLESHEET = html`<style>
   .pair {
     display: inline-block;
     width: 50%;
-    padding: 0 10pt 8pt 0;
+    padding: 0 36pt 6pt 0;
     vertical-align: top;
   }
   .pair .grid {

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { PRODUCT_CATEGORIES } from '../../domain/products.js';
 import { STEP } from '../../domain/session.js';
+import { findMarkedQuadrant } from '../support/images.js';
 import { readPdf } from '../support/pdf.js';
 import { ASSESSMENT, COMPLETED_SESSION } from '../support/records.js';
 import { openDraft, test } from './support/fixtures.js';
@@ -52,7 +53,9 @@ test('a first visit takes at most 58 taps', async ({ app, api, server }) => {
   await finishVisit(app);
 
   expect(app.tapCount).toBeLessThanOrEqual(58);
-  expect((await readLastEmailedPdf(server)).text.match(/House \w+/g)).toHaveLength(6);
+  const { text, images } = await readLastEmailedPdf(server);
+  expect(text.match(/House \w+/g)).toHaveLength(6);
+  expect(new Set(await Promise.all(images.map(findMarkedQuadrant)))).toEqual(new Set(['top left']));
 });
 
 test('a return visit takes at most 30 taps', async ({ app, api, server }) => {

@@ -16,7 +16,7 @@ export async function findMarkedQuadrant(bytes) {
     .raw()
     .toBuffer();
   return ['top left', 'top right', 'bottom left', 'bottom right'][
-    redLevels.indexOf(Math.max(...redLevels))
+    redLevels.findIndex((level) => level > 127)
   ];
 }
 
