@@ -19,19 +19,14 @@ function setReferral(postCare, isDue) {
   return isDue ? [REFERRAL_LINE, ...otherLines] : otherLines;
 }
 
-function getPlanContent({ treatment, modalities, products, postCare, postCareNotes }) {
-  return { treatment, modalities, products, postCare, postCareNotes };
-}
-
 /**
- * Returns the plan to show. `baseline` is the suggestion that the user last saw applied, so a plan
- * equal to it is untouched and, in a draft, follows the findings.
+ * Returns the plan to show. A plan is stored only once it is edited or its session is completed,
+ * so until then it follows the findings. `baseline` is the suggestion that it was edited from.
  */
-export function resolvePlan({ session, plan }, suggestedPlan) {
-  const isUntouched =
-    !plan || (session.status === 'draft' && dequal(getPlanContent(plan), plan.baseline));
-  if (isUntouched) return { ...suggestedPlan, baseline: suggestedPlan };
-  return { ...getPlanContent(plan), baseline: plan.baseline ?? suggestedPlan };
+export function resolvePlan(storedPlan, suggestedPlan) {
+  const { treatment, modalities, products, postCare, postCareNotes } = storedPlan ?? suggestedPlan;
+  const baseline = storedPlan?.baseline ?? suggestedPlan;
+  return { treatment, modalities, products, postCare, postCareNotes, baseline };
 }
 
 /**

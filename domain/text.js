@@ -7,7 +7,10 @@ export const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' 
 export const compareNames = new Intl.Collator('en-US', { sensitivity: 'base' }).compare;
 
 /** Compares by code unit, which orders ISO dates without the cost of a collator. */
-export const compareStrings = (left, right) => Number(left > right) - Number(left < right);
+export function compareStrings(left, right) {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
 
 /** Removes case, accents, apostrophes and extra spaces: " Zoë  O’Neil" becomes "zoe oneil". */
 export function normalizeText(text) {

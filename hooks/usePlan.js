@@ -8,7 +8,7 @@ import { getFindings } from '../domain/session.js';
 export function usePlan(client, visit) {
   const findings = getFindings(client, visit.session);
   const suggestion = suggestPlan(findings);
-  const plan = resolvePlan(visit, suggestion.plan);
+  const plan = resolvePlan(visit.plan, suggestion.plan);
   return {
     findings,
     suggestion,

@@ -19,8 +19,9 @@ export function useSyncStatus() {
     const label = waitingCount > 0 ? `Offline · ${waitingCount} waiting` : 'Offline';
     return { label, icon: 'cloud-offline-outline', tone: 'warning' };
   }
-  if (waitingCount > 0)
+  if (waitingCount > 0) {
     return { label: `${waitingCount} waiting`, icon: 'time-outline', tone: 'neutral' };
+  }
   if (hasError) return { label: 'Not syncing', icon: 'pause-outline', tone: 'warning' };
   if (isFirstSync) return { label: 'Syncing', icon: 'sync-outline', tone: 'neutral' };
   return { label: 'Up to date', icon: 'cloud-done-outline', tone: 'neutral' };

@@ -15,8 +15,9 @@ const getRecordPath = ({ kind, id }) => (kind === 'profile' ? '/account' : `/${k
 async function readBytes(response) {
   const bytes = new Uint8Array(await response.arrayBuffer());
   const expectedLength = Number(response.headers.get('Content-Length'));
-  if (bytes.length < expectedLength)
+  if (bytes.length < expectedLength) {
     throw new Error(`Received ${bytes.length} of ${expectedLength} bytes`);
+  }
   return bytes;
 }
 

@@ -18,12 +18,12 @@ import { applyEdit, createKey, createTombstone, setFlags } from './store/entries
  */
 export function createRecordService({ device, store, userId, onEdit }) {
   function editEntry(key, changes, flags = {}) {
-    const lineage = [
+    const affectedKeys = [
       key,
       key.sessionId && createKey('sessions', key.sessionId),
       changes.clientId && createKey('clients', changes.clientId),
     ];
-    if (lineage.filter(Boolean).some(store.isDeleted)) {
+    if (affectedKeys.filter(Boolean).some(store.isDeleted)) {
       throw new UserError('This has been deleted, so it can’t be changed.');
     }
     store.updateEntry(key, (entry) => setFlags(applyEdit(entry, changes, device.getTime()), flags));
@@ -88,7 +88,7 @@ export function createRecordService({ device, store, userId, onEdit }) {
       if (missing) throw new UserError(`${STEP_TITLES[missing.step]}: ${missing.detail}`);
       // An untouched plan is only a suggestion until now.
       const suggestion = suggestPlan(getFindings(store.getClient(session.clientId), session));
-      const plan = resolvePlan(visit, suggestion.plan);
+      const plan = resolvePlan(visit.plan, suggestion.plan);
       editEntry(createKey('plans', sessionId), { ...plan, sessionId });
       const completedAt = new Date(device.getTime()).toISOString();
       editSession(sessionId, { status: 'completed', completedAt });

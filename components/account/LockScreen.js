@@ -21,8 +21,9 @@ export default function LockScreen() {
   // Whoever presses this has not proved to be the owner, so it erases nothing.
   const [switchAccount] = useAction(() => signOut({ shouldKeepData: true }), setNotice);
   const [promptBiometrics] = useAction(async () => {
-    if (!(await lock.unlockWithBiometrics()))
+    if (!(await lock.unlockWithBiometrics())) {
       setNotice('Not recognized. Enter your password instead.');
+    }
   }, setNotice);
 
   const promptOnce = useEffectEvent(() => promptBiometrics());

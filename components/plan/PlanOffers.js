@@ -27,7 +27,7 @@ export function PreviousPlanOffer({ visit, previousVisit, findings, rules, onCha
   }
 
   if (isCompleted(visit.session)) return null;
-  if (!isCopied)
+  if (!isCopied) {
     return (
       <Button
         label="Start from last plan"
@@ -36,6 +36,7 @@ export function PreviousPlanOffer({ visit, previousVisit, findings, rules, onCha
         onPress={copyPlan}
       />
     );
+  }
   const omissions = listExcludedItems(rules, previousVisit.plan).map(
     ({ label, reason }) => `${label} was left out: ${reason}.`,
   );

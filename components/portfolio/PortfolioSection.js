@@ -41,7 +41,7 @@ function renderRow({ item: { visit, columnCount, cells } }) {
 }
 
 function NoPhotos({ client, isFiltered }) {
-  if (isFiltered)
+  if (isFiltered) {
     return (
       <EmptyState
         icon="funnel-outline"
@@ -49,6 +49,7 @@ function NoPhotos({ client, isFiltered }) {
         message="Tap a filter again to clear it."
       />
     );
+  }
   if (client.consentWithdrawnAt && !hasConsent(client)) return <ConsentPrompt client={client} />;
   return (
     <EmptyState

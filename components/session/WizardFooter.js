@@ -31,8 +31,9 @@ function FinishButton({ visit }) {
     openReport();
   });
 
-  if (isCompleted(session) && !isCompleting)
+  if (isCompleted(session) && !isCompleting) {
     return <Button fills label="View report" onPress={openReport} />;
+  }
   return (
     <Button
       fills

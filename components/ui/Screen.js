@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -13,6 +14,7 @@ import { Column } from './Layout.js';
 
 // The tab bar and the floating button above it.
 const TAB_CONTROLS_HEIGHT = sizes.tabBar + spacing.md + sizes.button;
+const INITIAL_ITEM_LIMIT = 30;
 const NO_POSITION_TRACKING = { disabled: true };
 
 /** Returns the side padding that centers the content column in a wide window. */
@@ -45,10 +47,14 @@ function ListGap() {
   return <View style={styles.listGap} />;
 }
 
-/** A virtualized body. It takes FlashList's props. */
-export function ListBody({ hasTabBar, header, ...listProps }) {
+/** A virtualized body. FlashList lays out every item that it is given, so it gets more as it scrolls. */
+export function ListBody({ hasTabBar, header, data, ...listProps }) {
+  const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
   return (
     <FlashList
+      data={data.slice(0, itemLimit)}
+      onEndReached={() => itemLimit < data.length && setItemLimit(2 * itemLimit)}
+      onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
       keyExtractor={(item) => item.id}
       maintainVisibleContentPosition={NO_POSITION_TRACKING}

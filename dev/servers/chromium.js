@@ -7,7 +7,8 @@ export const CHROMIUM_ARGS = [
 
 export function findChromium() {
   const path = process.env.CHROMIUM_PATH || Launcher.getFirstInstallation();
-  if (!path)
+  if (!path) {
     throw new Error('Chromium or Chrome was not found. Install one, or set CHROMIUM_PATH.');
+  }
   return path;
 }

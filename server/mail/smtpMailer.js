@@ -6,7 +6,7 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 const PRE_DELIVERY_CODES = ['EDNS', 'ETLS', 'EAUTH', 'EENVELOPE'];
 
 /** Omits the SMTP response text, which can quote the recipient's address into the log. */
-export class MailError extends Error {
+class MailError extends Error {
   constructor({ code, responseCode, syscall }) {
     super(`SMTP delivery failed: code=${code} responseCode=${responseCode}`);
     const isRefused = responseCode || syscall === 'connect' || PRE_DELIVERY_CODES.includes(code);

@@ -14,8 +14,8 @@ export function createAccountRouter({ accounts, records, tokens, photoFiles }) {
     response.json(table.getRecord('profile', table.ownerId));
   });
 
-  router.put('/account', ({ table, body }, response) => {
-    response.json(records.putRecord(table, 'profile', { ...body, id: table.ownerId }));
+  router.put('/account', async ({ table, body }, response) => {
+    response.json(await records.putRecord(table, 'profile', { ...body, id: table.ownerId }));
   });
 
   router.delete('/account', async ({ table }, response) => {

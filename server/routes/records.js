@@ -32,16 +32,16 @@ export function createRecordRouter({ records, epoch }) {
       response.json(table.listRecords(kind, listQuerySchema.parse(query).after));
     });
 
-    router.post(`/${kind}`, ({ table, body }, response) => {
-      response.status(201).json(records.putRecord(table, kind, assignId(kind, body)));
+    router.post(`/${kind}`, async ({ table, body }, response) => {
+      response.status(201).json(await records.putRecord(table, kind, assignId(kind, body)));
     });
 
     router.get(`/${kind}/:id`, ({ table, params }, response) => {
       response.json(requireRecord(table, kind, parseId(params)));
     });
 
-    router.put(`/${kind}/:id`, ({ table, params, body }, response) => {
-      response.json(records.putRecord(table, kind, assignId(kind, body, parseId(params))));
+    router.put(`/${kind}/:id`, async ({ table, params, body }, response) => {
+      response.json(await records.putRecord(table, kind, assignId(kind, body, parseId(params))));
     });
 
     router.delete(`/${kind}/:id`, async ({ table, params }, response) => {

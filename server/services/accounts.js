@@ -14,7 +14,7 @@ export function createAccountService({ database, cipher, getOwnerTable, fileDele
   const deleteUser = database.prepare('DELETE FROM users WHERE id = ?');
 
   // Verified for an unknown email, so that the response time does not reveal who has an account.
-  const decoyPasswordHash = hashSync(randomUUID());
+  const dummyPasswordHash = hashSync(randomUUID());
 
   const findUser = (email) => selectUser.get(cipher.hashSecret(email));
 
@@ -38,7 +38,7 @@ export function createAccountService({ database, cipher, getOwnerTable, fileDele
   }
 
   async function signIn({ email, password }) {
-    const passwordHash = findUser(email)?.passwordHash ?? decoyPasswordHash;
+    const passwordHash = findUser(email)?.passwordHash ?? dummyPasswordHash;
     const isCorrect = await verify(passwordHash, password);
     // Read again: a reset or a deletion may have run during verification.
     const user = findUser(email);

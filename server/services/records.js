@@ -4,6 +4,7 @@ import { RECORD_SCHEMAS } from '@skinloupe/domain/recordSchemas.js';
 import { dequal } from 'dequal';
 import { ApiError } from '../http/errors.js';
 import { getPhotoPath } from '../storage/fileStore.js';
+import { createGroupCommit } from '../storage/groupCommit.js';
 import { validateRecord } from './recordRules.js';
 
 /** Returns the record, or refuses with 404. */
@@ -24,9 +25,9 @@ export const requireWriteTarget = (table, kind, id) =>
   getWriteTarget(table, kind, id) ?? requireRecord(table, kind, id);
 
 export function createRecordService({ database, fileDeletions }) {
-  /** Creates or merges a record, and returns the stored winner. */
-  function putRecord(table, kind, input) {
-    const incoming = RECORD_SCHEMAS[kind].parse(input);
+  const commitInGroup = createGroupCommit(database);
+
+  function mergeIntoTable(table, kind, incoming) {
     const stored = getWriteTarget(table, kind, incoming.id);
     const winner = stored
       ? mergeRecords(kind, stored, { ...stored, ...incoming })
@@ -34,6 +35,12 @@ export function createRecordService({ database, fileDeletions }) {
     if (dequal(winner, stored)) return stored;
     validateRecord(table, kind, winner, stored);
     return table.writeRecord(kind, winner.id, winner);
+  }
+
+  /** Creates or merges a record, and resolves to the stored winner. */
+  async function putRecord(table, kind, input) {
+    const incoming = RECORD_SCHEMAS[kind].parse(input);
+    return commitInGroup(() => mergeIntoTable(table, kind, incoming));
   }
 
   /** Tombstones a record and its descendants. Call `purgeDeletedData` afterwards. */

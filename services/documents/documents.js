@@ -54,12 +54,12 @@ export function createDocuments({ device, store, loadPhoto }) {
   function createPdf(html) {
     const paper = LETTER_REGIONS.includes(device.getRegion() ?? 'US') ? LETTER : A4;
     return new Promise((resolve, reject) => {
-      const fail = (cause) =>
+      const rejectPrint = (cause) =>
         reject(new UserError('The PDF could not be made. Try again.', { cause }));
-      const timer = setTimeout(fail, PRINT_TIMEOUT_MS);
+      const timer = setTimeout(rejectPrint, PRINT_TIMEOUT_MS);
       device.printer
         .createPdf(html, paper)
-        .then(resolve, fail)
+        .then(resolve, rejectPrint)
         .finally(() => clearTimeout(timer));
     });
   }

@@ -94,11 +94,11 @@ export function createPhotoEditor(dependencies) {
   function relabelPhoto(photo, slot) {
     return runInVisit(photo.sessionId, () => {
       const { photos } = store.getVisit(photo.sessionId);
-      const occupant = slot.isExtra ? null : findMainPhoto(photos, slot.phase, slot.angle);
-      const isSwap = occupant && occupant.id !== photo.id;
+      const existingPhoto = slot.isExtra ? null : findMainPhoto(photos, slot.phase, slot.angle);
+      const isSwap = existingPhoto && existingPhoto.id !== photo.id;
       return Promise.all([
         records.saveRecord(getPhotoKey(photo), getSlot(slot)),
-        isSwap && records.saveRecord(getPhotoKey(occupant), getSlot(photo)),
+        isSwap && records.saveRecord(getPhotoKey(existingPhoto), getSlot(photo)),
       ]);
     });
   }

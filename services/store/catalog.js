@@ -1,11 +1,8 @@
-import { compareSessions } from '../../domain/session.js';
 import { compareNames } from '../../domain/text.js';
 import { countUnsent, isUnsent } from './entries.js';
-import { hasUnsentWork } from './visits.js';
+import { compareSummaries, hasUnsentWork } from './visits.js';
 
 const NO_SESSIONS = [];
-
-const compareNewestFirst = (left, right) => compareSessions(right, left);
 
 function setMembership(map, id, value, isMember) {
   if (isMember) map.set(id, value);
@@ -37,7 +34,7 @@ export function createCatalog() {
     if (clientId) {
       const sessions = listClientSessions(clientId).filter(({ id }) => id !== summary.id);
       if (summary.clientId) sessions.push(summary);
-      summariesByClient.set(clientId, sessions.sort(compareNewestFirst));
+      summariesByClient.set(clientId, sessions.sort(compareSummaries));
     }
     summaries.set(summary.id, summary);
     setMembership(unsentSummaries, summary.id, summary, hasUnsentWork(summary));
@@ -52,7 +49,9 @@ export function createCatalog() {
   }
 
   function listSessions() {
-    sortedLists.sessions ??= [...summariesByClient.values()].flat().sort(compareNewestFirst);
+    sortedLists.sessions ??= [...summaries.values()]
+      .filter((summary) => summary.clientId)
+      .sort(compareSummaries);
     return sortedLists.sessions;
   }
 

@@ -1,4 +1,5 @@
 import { getSummaryShard, JOURNAL } from './partitionNames.js';
+import { compareSummaries } from './visits.js';
 
 /**
  * Lists the visits changed since their summaries were stored. A save therefore writes the visit
@@ -27,7 +28,8 @@ export function createJournal({ partitions, catalog }) {
         ({ id }) => !sessionIds.has(id),
       );
       const changed = summaries.filter(({ id }) => getSummaryShard(id) === shard);
-      partitions.setPartition(shard, [...unchanged, ...changed]);
+      // Stored in order, so that sorting all sessions only has to merge the shards.
+      partitions.setPartition(shard, [...unchanged, ...changed].sort(compareSummaries));
     }
     stageJournal();
     await partitions.writePartitions();

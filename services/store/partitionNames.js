@@ -7,7 +7,7 @@
 // Sharding gives a launch a fixed number of reads, however many clients there are.
 // SHARD_COUNT is part of the stored format.
 
-const SHARD_COUNT = 64;
+const SHARD_COUNT = 16;
 const VISIT_PREFIX = 'visit.';
 
 export const JOURNAL = 'journal';

@@ -124,8 +124,9 @@ export async function openStore({ storage, removeFiles }) {
 
     const rootEntries = table.listRootEntries();
     rootEntries.forEach(catalog.indexEntry);
-    for (const shard of SUMMARY_SHARDS)
+    for (const shard of SUMMARY_SHARDS) {
       partitions.getPartition(shard)?.forEach(catalog.indexSummary);
+    }
     for (const sessionId of visitNames.map(parseVisitName)) {
       table.indexVisit(sessionId, table.getVisitEntries(sessionId));
     }

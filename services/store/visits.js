@@ -1,5 +1,6 @@
 import { listVisiblePhotos } from '../../domain/photos.js';
 import { findLastDelivery } from '../../domain/reportSends.js';
+import { compareSessions } from '../../domain/session.js';
 import { compareStrings } from '../../domain/text.js';
 import { countUnsent } from './entries.js';
 
@@ -41,6 +42,12 @@ export function summarizeVisit(sessionId, entries) {
     photoCount: visit.photos.length,
     isReportSent: Boolean(findLastDelivery(visit.sends)),
   };
+}
+
+/** Orders summaries from newest to oldest, then those without a session. */
+export function compareSummaries(left, right) {
+  if (left.clientId && right.clientId) return compareSessions(right, left);
+  return Number(!left.clientId) - Number(!right.clientId);
 }
 
 export const hasUnsentWork = (summary) => summary.waitingCount + summary.failedCount > 0;

@@ -97,8 +97,9 @@ test('the settings screens and the lock are accessible', async ({ app, page }) =
     ['Back'],
     ['Back'],
   ]);
-  for (const name of [/^Report header/, /^Sync /, 'Export all data', 'Delete account'])
+  for (const name of [/^Report header/, /^Sync /, 'Export all data', 'Delete account']) {
     await auditPath(app, [[name], ['Back']]);
+  }
   await auditPath(app, [['Sign out'], ['Close']]);
 
   page.once('dialog', (prompt) => prompt.accept());

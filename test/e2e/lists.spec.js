@@ -10,6 +10,17 @@ test('client search ignores case, accents and word order', async ({ app, api }) 
   await expect(app.getControl(/^Zoë Müller/)).toBeVisible();
 });
 
+test('a list longer than one page scrolls to its last client', async ({ app, api, page }) => {
+  await Promise.all(Array.from({ length: 150 }, () => api.createClient()));
+  await api.createClient({ name: 'Zoë Müller' });
+  await app.signIn();
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(app.getText('Zoë Müller')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+});
+
 test.describe('the client form', () => {
   test('explains each invalid field and keeps what was typed', async ({ app, page }) => {
     await app.signIn('/clients/new');

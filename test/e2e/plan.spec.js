@@ -77,8 +77,9 @@ test('deleting a library product leaves it in the plans that use it', async ({ a
   await app.tapControl('Save draft');
 
   await app.tapControl('Settings', 'tab');
-  for (const name of [/^Product library/, 'Oat Mask', 'Delete', 'Delete product'])
+  for (const name of [/^Product library/, 'Oat Mask', 'Delete', 'Delete product']) {
     await app.tapControl(name);
+  }
   await app.getText('No products yet').waitFor();
   await app.tapControl('Back');
 

@@ -28,8 +28,9 @@ const readLastEmailedPdf = (server) =>
 
 test('a first visit takes at most 58 taps', async ({ app, api, server }) => {
   const categories = Object.keys(PRODUCT_CATEGORIES);
-  for (const category of categories)
+  for (const category of categories) {
     await api.fetchBody('POST', '/products', { category, name: `House ${category}` });
+  }
   await app.signIn();
   app.tapCount = 0;
 
@@ -44,8 +45,9 @@ test('a first visit takes at most 58 taps', async ({ app, api, server }) => {
   await app.answerQuestions(ASSESSMENT.fitzAnswers);
   await app.tapControl('Confirm Type IV');
   await app.tapControl('Next');
-  for (const zone of ['Forehead', 'Nose', 'Cheeks', 'Chin'])
+  for (const zone of ['Forehead', 'Nose', 'Cheeks', 'Chin']) {
     await app.pickChoice(`${zone} pore shape`, 'Congested');
+  }
   await app.tapControl('Next');
   await app.rateConditions({ Acne: 'Moderate' });
   await app.tapControl('Next');
@@ -65,8 +67,9 @@ test('a return visit takes at most 30 taps', async ({ app, api, server }) => {
   app.tapCount = 0;
 
   await startVisit(app, 'No changes');
-  for (const finding of ['oily', 'Type IV', 'pore shapes'])
+  for (const finding of ['oily', 'Type IV', 'pore shapes']) {
     await app.tapControl(`Keep ${finding} (March 3)`);
+  }
   await expect(app.page.getByRole('radio', { checked: true })).toHaveCount(0);
   await app.rateConditions();
   await app.tapControl('Next');

@@ -40,8 +40,9 @@ const PRIVATE_ROUTES = [
 
 function buildBody(path, record) {
   if (path.endsWith('/file')) return buildUploadForm(SMALL_JPEG);
-  if (path.endsWith('/send-report'))
+  if (path.endsWith('/send-report')) {
     return buildUploadForm(SMALL_PDF, { id: randomUUID(), toEmail: CLIENT_FIELDS.email });
+  }
   return { ...record, name: 'Changed', displayName: 'Changed', updatedAt: '2999-01-01T00:00:00Z' };
 }
 

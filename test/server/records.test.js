@@ -36,6 +36,16 @@ describe('writing', () => {
     expect(await api.fetchBody('PUT', `/clients/${client.id}`, olderEdit)).toEqual(client);
   });
 
+  test('at the same moment as a refused write still succeeds', async ({ api }) => {
+    const { id } = await api.createClient();
+    const clientIds = [id, randomUUID(), id, randomUUID()];
+    const responses = await Promise.all(
+      clientIds.map((clientId) => api.sendRequest('POST', '/sessions', { clientId, sessionDate })),
+    );
+    expect(responses.map(({ status }) => status)).toEqual([201, 409, 201, 409]);
+    expect(await api.listRecords('sessions')).toHaveLength(2);
+  });
+
   test('a client again keeps its sessions', async ({ api }) => {
     const session = await api.createSession();
     await api.fetchBody('PUT', `/clients/${session.clientId}`, { name: 'Renamed' });

@@ -9,12 +9,12 @@ import { FRONT_SLOT } from '../support/testPhone.js';
 const pickItem = (items, choice) => items[choice % items.length];
 
 /**
- * What the phones' users were promised. An id enters `saved`, `deleted` or `completed` once its
+ * The acknowledged writes. An id enters `saved`, `deleted` or `completed` once its
  * save resolves, and `removable` as soon as a deletion or a retake of it is attempted.
  */
 export function createModel() {
   return {
-    /** Maps an id to `{lineage, bytes}`, where `lineage` is the id and those of its parents. */
+    /** Maps an id to `{pathIds, bytes}`, where `pathIds` is the id and those of its parents. */
     saved: new Map(),
     deleted: new Set(),
     removable: new Set(),
@@ -60,7 +60,7 @@ const EDITS = {
       name: createText(model),
       notes: createText(model),
     });
-    model.saved.set(id, { lineage: [id] });
+    model.saved.set(id, { pathIds: [id] });
   },
   editNotes: withClient(({ phone, model, client }) =>
     replaceText(model, client.notes, (notes) => phone.records.saveClient(client.id, { notes })),
@@ -82,7 +82,7 @@ const EDITS = {
     ),
   addSession: withClient(async ({ phone, model, client }) => {
     const id = await phone.addSession(client.id);
-    model.saved.set(id, { lineage: [id, client.id] });
+    model.saved.set(id, { pathIds: [id, client.id] });
   }),
   editSession: withVisit(({ phone, model, session }) =>
     phone.records.updateSession(session.id, { teachingNotes: { 2: createText(model) } }),
@@ -104,12 +104,13 @@ const EDITS = {
     model.removable.add(photos.findLast((photo) => photo.phase === phase)?.id);
     const bytes = Buffer.concat([SMALL_JPEG, Buffer.from(randomUUID())]);
     const id = await phone.addPhoto(session.id, { ...FRONT_SLOT, phase }, bytes);
-    model.saved.set(id, { lineage: [id, session.id, session.clientId], bytes });
+    model.saved.set(id, { pathIds: [id, session.id, session.clientId], bytes });
   }),
   deletePhoto: withVisit(async ({ phone, model, photos, choice }) => {
     const photo = pickItem(photos, choice);
-    if (photo)
+    if (photo) {
       await deleteById(model, photo.id, () => phone.workspace.photoEditor.deletePhoto(photo));
+    }
   }),
   deleteSession: withVisit(({ phone, model, session }) =>
     deleteById(model, session.id, phone.records.deleteSession),
@@ -121,7 +122,7 @@ const EDITS = {
 
 export const EDIT_NAMES = Object.keys(EDITS);
 
-/** Applies an edit. A refusal shown to the user, or a crash, promises nothing. */
+/** Applies an edit. A refusal shown to the user, or a crash, acknowledges nothing. */
 export async function applyEdit(phone, model, { name, choice }) {
   try {
     await EDITS[name]({ phone, model, choice });

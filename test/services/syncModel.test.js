@@ -15,7 +15,7 @@ const SETTLING_ROUND_COUNT = 3;
 const editArbitrary = fc.record({
   name: fc.oneof(
     fc.constantFrom(...EDIT_NAMES),
-    fc.constantFrom('addSession', 'takePhoto', 'editNotes'),
+    fc.constantFrom('addSession', 'takePhoto', 'editNotes', 'editSession', 'completeSession'),
   ),
   choice: fc.nat(100),
 });
@@ -82,16 +82,16 @@ const COMMANDS = {
     };
     return syncAndSignIn(phone);
   },
-  restart: (_world, phone) => phone.launch(),
-  compactJournal: (_world, phone) =>
+  restart: (_system, phone) => phone.launch(),
+  compactJournal: (_system, phone) =>
     Promise.allSettled([phone.store.persist({ maxJournalLength: 0 })]),
-  backUpServer(world) {
-    world.backup = world.server.createBackup();
+  backUpServer(system) {
+    system.backup = system.server.createBackup();
   },
   restoreServer: ({ server, backup }) => server.restoreBackup(backup),
 };
 
-async function createWorld(server) {
+async function createSystem(server) {
   await createApiAccount(server.url);
   let nowMs = Date.now();
   const phones = await Promise.all(
@@ -99,12 +99,12 @@ async function createWorld(server) {
       startPhone(server.url, { getTime: () => (nowMs += 1000) + offsetMs }),
     ),
   );
-  const world = { server, phones, model: createModel(), backup: server.createBackup() };
+  const system = { server, phones, model: createModel(), backup: server.createBackup() };
   for (const name of ['addClient', 'addClient', 'addSession', 'takePhoto']) {
-    await applyEdit(phones[0], world.model, { name, choice: 0 });
+    await applyEdit(phones[0], system.model, { name, choice: 0 });
   }
   for (const phone of phones) await phone.sync();
-  return world;
+  return system;
 }
 
 /** The step that a draft is open at belongs to each phone. */
@@ -145,7 +145,7 @@ async function assertConvergence(phones, records) {
   }
 }
 
-async function assertPromises(model, records, api) {
+async function assertDurability(model, records, api) {
   const exists = (id) => Boolean(records.clients[id] ?? records.sessions[id] ?? records.photos[id]);
   expect([...model.deleted].filter(exists), 'deletions stick').toEqual([]);
   expect(
@@ -156,27 +156,28 @@ async function assertPromises(model, records, api) {
     [...model.overwrittenTexts].filter((text) => JSON.stringify(records).includes(text)),
     'edits stick',
   ).toEqual([]);
-  for (const [id, { lineage, bytes }] of model.saved) {
-    if (lineage.some((ancestorId) => model.removable.has(ancestorId)) && !exists(id)) continue;
+  for (const [id, { pathIds, bytes }] of model.saved) {
+    if (pathIds.some((pathId) => model.removable.has(pathId)) && !exists(id)) continue;
     expect(exists(id), 'saved record exists').toBe(true);
-    if (bytes)
+    if (bytes) {
       expect(await api.fetchBody('GET', `/photos/${id}/file`), 'photo is intact').toEqual(bytes);
+    }
   }
 }
 
 async function checkHistory(commands) {
   const server = await startTestServer();
   try {
-    const world = await createWorld(server);
+    const system = await createSystem(server);
     for (const command of commands) {
-      const phone = world.phones[command.phoneIndex];
+      const phone = system.phones[command.phoneIndex];
       phone.writesUntilCrash = command.writesUntilCrash;
-      await COMMANDS[command.type](world, phone, command);
+      await COMMANDS[command.type](system, phone, command);
       if (phone.hasCrashed) await phone.launch();
       phone.writesUntilCrash = Infinity;
     }
     for (let round = 0; round <= SETTLING_ROUND_COUNT; round += 1) {
-      for (const phone of world.phones) await syncAndSignIn(phone);
+      for (const phone of system.phones) await syncAndSignIn(phone);
     }
 
     const { token } = await createApiClient(server.url).fetchBody(
@@ -186,8 +187,8 @@ async function checkHistory(commands) {
     );
     const api = createApiClient(server.url, token);
     const records = normalizeRecords(await api.fetchBody('GET', '/export'));
-    await assertConvergence(world.phones, records);
-    await assertPromises(world.model, records, api);
+    await assertConvergence(system.phones, records);
+    await assertDurability(system.model, records, api);
   } finally {
     await server.close();
   }

@@ -46,8 +46,9 @@ export class AppDriver {
   }
 
   async fillFields(valuesByLabel) {
-    for (const [label, value] of Object.entries(valuesByLabel))
+    for (const [label, value] of Object.entries(valuesByLabel)) {
       await this.getField(label).fill(value);
+    }
   }
 
   async submitSignIn({ email, password } = PRACTITIONER) {

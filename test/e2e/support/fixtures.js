@@ -11,12 +11,14 @@ function collectProblems(page, origin) {
   page.on('pageerror', (error) => problems.push(error.stack));
   page.on('console', (message) => {
     const isFailedRequest = message.text().startsWith('Failed to load resource');
-    if (['error', 'warning'].includes(message.type()) && !isFailedRequest)
+    if (['error', 'warning'].includes(message.type()) && !isFailedRequest) {
       problems.push(message.text());
+    }
   });
   page.on('request', (request) => {
-    if (request.url().startsWith('http') && !request.url().startsWith(origin))
+    if (request.url().startsWith('http') && !request.url().startsWith(origin)) {
       problems.push(request.url());
+    }
   });
   return problems;
 }
