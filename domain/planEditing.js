@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import { describeModality } from './modalities.js';
 import { REFERRAL_LINE, suggestPostCare } from './postCare.js';
 import { createProductLine, isSameProduct } from './products.js';
