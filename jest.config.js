@@ -1,6 +1,7 @@
 const UNTRANSPILED_PACKAGES = [
   '.*react-native.*',
-  '.*expo.*',
+  '@?expo.*',
+  'jest-expo',
   'standard-navigation',
   '@noble',
   'p-limit',

@@ -107,7 +107,10 @@ test('the progress bar opens each of the eight steps', async () => {
 
 test('the platform’s date picker sets the session date', async () => {
   await renderApp('/session/:draft');
-  fireEvent.press(await findText('Session date'));
+  const dateRow = await findText('Session date');
+  // A new step ignores presses for a moment.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  fireEvent.press(dateRow);
   const picker =
     Platform.OS === 'android'
       ? DateTimePickerAndroid.open.mock.lastCall[0]
