@@ -50,7 +50,7 @@ export function createPusher({ store, api, photoFiles }) {
     store.updateEntry(sentEntry, (entry) => (entry === sentEntry ? setFlags(entry, flags) : entry));
   }
 
-  /** Returns whether the server accepted the entry. Throws if the whole pass must end. */
+  /** Returns whether the entry left the queue. Throws if the whole pass must end. */
   async function sendEntry(entry, sendRequest) {
     try {
       adoptServerRecord(store, entry, await sendRequest(entry));
@@ -59,7 +59,7 @@ export function createPusher({ store, api, photoFiles }) {
     } catch (error) {
       if (!(error instanceof ApiError) || PASS_ENDING_CODES.includes(error.code)) throw error;
       handleRefusal(entry, error);
-      return false;
+      return error.code === 'deleted';
     } finally {
       await store.persistInBackground();
     }
@@ -72,8 +72,8 @@ export function createPusher({ store, api, photoFiles }) {
       if (!entry.isDirty) continue;
       const isBlocked = listPrerequisiteIds(entry).some((id) => blockedIds.has(id));
       const sendRequest = entry.record ? api.putRecord : api.deleteRecord;
-      const isAccepted = !isBlocked && isDue(entry) && (await sendEntry(entry, sendRequest));
-      if (!isAccepted) blockedIds.add(getBlockedId(entry));
+      const isSettled = !isBlocked && isDue(entry) && (await sendEntry(entry, sendRequest));
+      if (!isSettled) blockedIds.add(getBlockedId(entry));
     }
   }
 

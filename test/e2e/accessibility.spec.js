@@ -5,16 +5,7 @@ import { sizes } from '../../utils/theme.js';
 import { ASSESSMENT, buildConditions } from '../support/records.js';
 import { openDraft, test } from './support/fixtures.js';
 
-async function auditScreen(page, name) {
-  // A sheet fades in, and contrast is measured on what is painted.
-  await page.evaluate(() =>
-    Promise.allSettled(
-      document
-        .getAnimations()
-        .filter(({ effect }) => effect.getTiming().iterations === 1)
-        .map(({ finished }) => finished),
-    ),
-  );
+async function listProblems(page) {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const findings = violations
@@ -30,7 +21,12 @@ async function auditScreen(page, name) {
           .map((control) => control.ariaLabel ?? control.textContent),
       sizes.touchTarget,
     );
-  expect.soft({ findings, smallTargets }, name).toEqual({ findings: [], smallTargets: [] });
+  return { findings, smallTargets };
+}
+
+/** Polls, because a sheet has neither its role nor its contrast until it has faded in. */
+async function auditScreen(page, name) {
+  await expect.poll(() => listProblems(page), name).toEqual({ findings: [], smallTargets: [] });
 }
 
 /** Taps each `[name, role]` in turn, and audits what it opens. */
@@ -100,7 +96,10 @@ test('the settings screens and the lock are accessible', async ({ app, page }) =
   for (const name of [/^Report header/, /^Sync /, 'Export all data', 'Delete account']) {
     await auditPath(app, [[name], ['Back']]);
   }
-  await auditPath(app, [['Sign out'], ['Close']]);
+  await app.tapControl('Sign out');
+  await page.getByRole('dialog').waitFor();
+  await auditScreen(page, 'Sign out');
+  await app.tapControl('Close');
 
   page.once('dialog', (prompt) => prompt.accept());
   await app.tapControl('Biometric unlock', 'switch');

@@ -157,3 +157,14 @@ test('deleting a replacement whose file never arrived brings back the original',
   await phone.workspace.photoEditor.deletePhoto(replacement);
   expect((await phone.loadVisit(session.id)).photos).toEqual([original]);
 });
+
+test('a retake does not wait for an original that the server has deleted', async ({
+  api,
+  phone,
+}) => {
+  const sessionId = await phone.addSession();
+  await api.fetchBody('DELETE', `/photos/${await phone.addPhoto(sessionId)}`);
+  const retakeId = await phone.addPhoto(sessionId);
+  await phone.sync();
+  expect(await api.listRecords('photos')).toMatchObject([{ id: retakeId }]);
+});
