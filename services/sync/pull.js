@@ -35,7 +35,6 @@ async function applyPage(store, page, requestedCursor) {
     if (store.getMetadata().cursor === requestedCursor) {
       store.updateMetadata({ cursor: page.cursor });
     }
-    if (!page.more) store.updateMetadata({ hasPulledAll: true });
     return store.persistInBackground({
       maxJournalLength: MAX_JOURNAL_LENGTH[page.more ? 'bulk' : 'idle'],
     });
@@ -58,5 +57,9 @@ export async function pullChanges({ store, api }) {
       await applyPage(store, page, cursor);
       hasMore = page.more;
     }
+  }
+  if (!store.getMetadata().hasPulledAll) {
+    store.updateMetadata({ hasPulledAll: true });
+    await store.persistInBackground();
   }
 }
